@@ -1,0 +1,50 @@
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+
+import { useApi } from '../../api/ApiContext';
+import { fetchAllPages, getData, MAX_PAGE_SIZE } from '../../api/client';
+import { EVENT_LIST_KEY, getEventKey } from '../../api/queryKeys';
+import type { Event } from '../../api/types';
+
+function replaceListedEvent(queryClient: QueryClient, event: Event) {
+    queryClient.setQueryData<Event[]>(EVENT_LIST_KEY, (events) =>
+        events?.map((listedEvent) => (listedEvent.id === event.id ? event : listedEvent)),
+    );
+}
+
+/** Writes an event that a mutation returned into its own query and into Home's list. */
+export function storeEvent(queryClient: QueryClient, event: Event) {
+    queryClient.setQueryData(getEventKey(event.id, 'detail'), event);
+    queryClient.setQueryData<Event[]>(
+        EVENT_LIST_KEY,
+        (events) => events && [event, ...events.filter(({ id }) => id !== event.id)],
+    );
+}
+
+export function useEvents() {
+    const api = useApi();
+    const queryClient = useQueryClient();
+    return useQuery({
+        queryKey: EVENT_LIST_KEY,
+        queryFn: async () => {
+            const events = await fetchAllPages((cursor) =>
+                getData(api.GET('/events', { params: { query: { cursor, limit: MAX_PAGE_SIZE } } })),
+            );
+            // Every listed event then opens offline, even one that was never opened before.
+            events.forEach((event) => queryClient.setQueryData(getEventKey(event.id, 'detail'), event));
+            return events;
+        },
+    });
+}
+
+export function useEvent(eventId: string) {
+    const api = useApi();
+    const queryClient = useQueryClient();
+    return useQuery({
+        queryKey: getEventKey(eventId, 'detail'),
+        queryFn: async () => {
+            const event = await getData(api.GET('/events/{eventId}', { params: { path: { eventId } } }));
+            replaceListedEvent(queryClient, event);
+            return event;
+        },
+    });
+}

@@ -1,0 +1,26 @@
+import type { Messages } from '../en';
+
+export const common: Messages['common'] = {
+    back: 'Zurück',
+    cancel: 'Abbrechen',
+    close: 'Schließen',
+    continue: 'Weiter',
+    delete: 'Löschen',
+    done: 'Fertig',
+    loading: 'Wird geladen',
+    openSettings: 'Einstellungen öffnen',
+    retry: 'Erneut versuchen',
+    save: 'Speichern',
+    you: 'Du',
+    host: 'Gastgeber',
+    offlineBanner: 'Offline – du siehst gespeicherte Daten',
+    offlineTitle: 'Noch nichts gespeichert',
+    offlineDescription: 'Sobald du wieder Empfang hast, geht es hier weiter.',
+    loadErrorTitle: 'Laden hat nicht geklappt',
+    unexpectedErrorTitle: 'Da ist etwas schiefgelaufen',
+    unexpectedErrorDescription: 'Deine Fotos sind sicher. Versuch es einfach noch einmal.',
+    guestCount: { one: '1 Gast', other: '%{count} Gäste' },
+    photoCount: { one: '1 Foto', other: '%{count} Fotos' },
+    ratingCount: { one: '1 Bewertung', other: '%{count} Bewertungen' },
+    taskCount: { one: '1 Aufgabe', other: '%{count} Aufgaben' },
+};
