@@ -1,0 +1,29 @@
+"""Runs blocking calls outside gevent's event loop."""
+
+from collections.abc import Callable
+from functools import cached_property
+from typing import TypeVar
+
+from gevent import monkey
+from gevent.threadpool import ThreadPoolExecutor
+
+Result = TypeVar("Result")
+
+
+class NativeThreadPool:
+    """A bounded pool for work that would otherwise stall every request of a gevent worker."""
+
+    def __init__(self, thread_count: int) -> None:
+        self._thread_count = thread_count
+
+    @cached_property
+    def _executor(self) -> ThreadPoolExecutor:
+        # Created on first use, because the executor belongs to the event loop of the forked worker.
+        return ThreadPoolExecutor(self._thread_count)
+
+    def run_function(self, function: Callable[[], Result]) -> Result:
+        """Return the result of `function`. Without gevent the caller has its own thread, so it runs there."""
+        if not monkey.is_module_patched("socket"):
+            return function()
+        result: Result = self._executor.submit(function).result()
+        return result
