@@ -1,0 +1,8 @@
+export { expect } from '@playwright/test';
+
+export { test } from './fixtures';
+export { createJpeg } from './images';
+export type { Phone } from './Phone';
+export { captureScreen, expectAccessible } from './screens';
+export type { TestApi, TestUser } from './TestApi';
+export { t } from './variant';

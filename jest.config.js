@@ -1,0 +1,51 @@
+// Tests of dates expect this zone, including its two clock changes a year.
+process.env.TZ = 'Europe/Berlin';
+
+const DEVICE_TESTS = '<rootDir>/src/services/device/';
+const CONTRACT_TESTS = '<rootDir>/dev/contract/';
+
+const commonOptions = { roots: ['<rootDir>/src', '<rootDir>/dev'] };
+
+function createDeviceProject(platform) {
+    return {
+        ...commonOptions,
+        displayName: `device-${platform}`,
+        preset: `jest-expo/${platform}`,
+        testMatch: [`${DEVICE_TESTS}**/*.test.{ts,tsx}`],
+        testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test\\.' : '\\.ios\\.test\\.'],
+        clearMocks: true,
+    };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+    // The first render of a test file loads and transforms the whole app.
+    testTimeout: 60_000,
+    projects: [
+        {
+            ...commonOptions,
+            displayName: 'app',
+            preset: 'jest-expo',
+            testMatch: ['**/*.test.{ts,tsx}'],
+            testPathIgnorePatterns: [DEVICE_TESTS, CONTRACT_TESTS],
+            resolver: 'react-native-worklets/jest/resolver.js',
+            // Lucide ships .mjs files, which the preset neither matches nor lets through.
+            transform: { '\\.mjs$': 'babel-jest' },
+            transformIgnorePatterns: [
+                '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|lucide-react-native|react-error-boundary|make-plural))',
+                '/node_modules/react-native-reanimated/plugin/',
+                '/node_modules/@react-native/babel-preset/',
+            ],
+            setupFiles: ['react-native-gesture-handler/jestSetup'],
+            setupFilesAfterEnv: ['<rootDir>/dev/testing/setupTests.ts'],
+        },
+        createDeviceProject('ios'),
+        createDeviceProject('android'),
+        {
+            ...commonOptions,
+            displayName: 'contract',
+            testEnvironment: 'node',
+            testMatch: [`${CONTRACT_TESTS}**/*.test.ts`],
+        },
+    ],
+};
