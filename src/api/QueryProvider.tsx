@@ -1,14 +1,9 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState, type ReactNode } from 'react';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
 
-import type { KeyValueStorage } from '../services/ports';
 import { useServices } from '../services/ServicesContext';
 import { isRetryableError } from './errors';
-import { serializeQueryCache, shouldPersistQuery } from './queryPersistence';
-
-export const QUERY_CACHE_STORAGE_KEY = 'queryCache';
+import { restoreQueryCache, startSavingQueryCache } from './queryPersistence';
 
 const MAX_RETRY_COUNT = 2;
 
@@ -28,42 +23,25 @@ function createQueryClient(): QueryClient {
     });
 }
 
-function createPersister(storage: KeyValueStorage) {
-    return createAsyncStoragePersister({
-        key: QUERY_CACHE_STORAGE_KEY,
-        serialize: serializeQueryCache,
-        storage: {
-            getItem: (key) => storage.get(key),
-            setItem: (key, value) => storage.set(key, value),
-            removeItem: (key) => storage.remove(key),
-        },
-    });
-}
-
 export interface QueryProviderProps {
-    /** A cache that was saved under another owner id is discarded. */
+    /** A cache that was saved under another owner id is deleted. */
     cacheOwnerId: string;
     children: ReactNode;
 }
 
+/** Provides a query cache that holds the saved data from the first render on. */
 export function QueryProvider({ cacheOwnerId, children }: QueryProviderProps) {
     const { keyValueStorage } = useServices();
-    const [queryClient] = useState(createQueryClient);
-    const [persister] = useState(() => createPersister(keyValueStorage));
+    const [queryClient] = useState(() => {
+        const client = createQueryClient();
+        restoreQueryCache(client, keyValueStorage, cacheOwnerId);
+        return client;
+    });
 
-    return (
-        <PersistQueryClientProvider
-            client={queryClient}
-            persistOptions={{
-                persister,
-                buster: cacheOwnerId,
-                maxAge: Infinity,
-                dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery, shouldDehydrateMutation: () => false },
-            }}
-            // Anything may have changed while the app was closed, however recently the cache was saved.
-            onSuccess={() => void queryClient.invalidateQueries()}
-        >
-            {children}
-        </PersistQueryClientProvider>
+    useEffect(
+        () => startSavingQueryCache(queryClient, keyValueStorage, cacheOwnerId),
+        [queryClient, keyValueStorage, cacheOwnerId],
     );
+
+    return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

@@ -35,7 +35,7 @@ export function createApi({ services, serverClock, connectivity, token, onUnauth
         }
         serverClock.addSample({ serverTime, sentAt, receivedAt: Date.now() });
         connectivity.reportReply();
-        if (reply.status === 401) {
+        if (reply.status === 401 && token !== null) {
             onUnauthorized();
         }
         if (reply.status >= 400) {

@@ -1,18 +1,19 @@
+import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { AppServices, Unsubscribe } from '../services/ports';
 import { fetchReply, getServerTime } from './reply';
 
-const PROBE_TIMEOUT_MS = 8_000;
+export const PROBE_TIMEOUT_MS = 8_000;
 export const PROBE_INTERVAL_MS = 5_000;
 
 export interface Connectivity {
     /** Online means that the API answers, not merely that the phone has a connection. */
     store: StoreApi<{ isOnline: boolean }>;
     reportReply(): void;
-    /** Requests `/health`, updates `store` and resolves to whether the API answered. */
+    /** Requests `/health`, updates `store` and resolves to whether the app is online afterwards. */
     probeApi(): Promise<boolean>;
-    /** Follows the phone's network status, and probes at intervals while offline. */
+    /** Probes when the network or the app's state changes, and at intervals while offline. */
     startMonitoring(): Unsubscribe;
 }
 
@@ -22,7 +23,9 @@ export function createConnectivity(
     const store = createStore(() => ({ isOnline: true }));
     let runningProbe: Promise<boolean> | null = null;
 
+    /** Also supersedes the running probe, whose result would be older than this one. */
     function setOnline(isOnline: boolean) {
+        runningProbe = null;
         if (isOnline !== store.getState().isOnline) {
             store.setState({ isOnline });
         }
@@ -31,31 +34,35 @@ export function createConnectivity(
     async function requestHealth(): Promise<boolean> {
         const request = new Request(`${services.apiBaseUrl}/health`);
         const reply = await fetchReply(services.httpTransport, request, PROBE_TIMEOUT_MS).catch(() => null);
-        const hasAnswered = reply !== null && getServerTime(reply) !== null;
-        runningProbe = null;
-        setOnline(hasAnswered);
-        return hasAnswered;
+        return reply !== null && getServerTime(reply) !== null;
+    }
+
+    function startProbe(): Promise<boolean> {
+        const probe = requestHealth().then((hasAnswered) => {
+            if (runningProbe === probe) {
+                setOnline(hasAnswered);
+            }
+            return store.getState().isOnline;
+        });
+        runningProbe = probe;
+        return probe;
     }
 
     function probeApi(): Promise<boolean> {
-        runningProbe ??= requestHealth();
-        return runningProbe;
-    }
-
-    function probeWhileOffline() {
-        if (!store.getState().isOnline) {
-            void probeApi();
-        }
+        return runningProbe ?? startProbe();
     }
 
     function startMonitoring(): Unsubscribe {
-        const timer = setInterval(probeWhileOffline, PROBE_INTERVAL_MS);
+        const timer = setInterval(() => !store.getState().isOnline && probeApi(), PROBE_INTERVAL_MS);
         const unsubscribe = services.networkStatus.subscribe((isConnected) =>
-            isConnected ? probeWhileOffline() : setOnline(false),
+            isConnected ? startProbe() : setOnline(false),
         );
+        // A probe that spans a suspension times out without saying anything about the network.
+        const appStateSubscription = AppState.addEventListener('change', (state) => state === 'active' && startProbe());
         return () => {
             clearInterval(timer);
             unsubscribe();
+            appStateSubscription.remove();
         };
     }
 

@@ -9,8 +9,8 @@ export interface Reply {
 
 /** Returns the reply's `Server-Time` in milliseconds, or null when the reply is not from the API. */
 export function getServerTime(reply: Reply): number | null {
-    const header = reply.headers.get('Server-Time');
-    return header === null ? null : Date.parse(header);
+    const serverTime = Date.parse(reply.headers.get('Server-Time') ?? '');
+    return Number.isNaN(serverTime) ? null : serverTime;
 }
 
 /** Reads a whole reply within `timeoutMs`, or rejects with a `NetworkError`. */

@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { ApiContext } from '../../api/ApiContext';
 import { createApi } from '../../api/client';
 import { useConnection } from '../../api/ConnectionProvider';
-import { QUERY_CACHE_STORAGE_KEY, QueryProvider } from '../../api/QueryProvider';
+import { QueryProvider } from '../../api/QueryProvider';
 import { UnexpectedError } from '../../components/molecules/UnexpectedError';
 import { useServices } from '../../services/ServicesContext';
 import { createRequiredContext } from '../../utils/createRequiredContext';
@@ -46,7 +46,6 @@ export function SessionProvider({ children }: { children: ReactNode }) {
             }
             hasEnded = true;
             setToken(null);
-            services.keyValueStorage.remove(QUERY_CACHE_STORAGE_KEY);
             await Promise.all([
                 services.tokenStorage.deleteToken(),
                 services.imageCache.clear(),

@@ -1,3 +1,57 @@
 import type { Messages } from '../en';
 
-export const tasks: Messages['tasks'] = {};
+export const tasks: Messages['tasks'] = {
+    sections: { open: 'Jetzt offen', upcoming: 'Demnächst', closed: 'Beendet' },
+    doneCount: '%{doneCount} von %{taskCount} erledigt',
+    openChip: 'Offen · noch %{time}',
+    upcomingChip: 'Bald · noch %{time}',
+    closedChip: 'Beendet',
+    startsIn: 'Bis zum Start',
+    startsDescription: '%{start}. Schau dir schon mal die Aufgaben an und plane deine Motive.',
+    allDoneTitle: 'Alles erledigt!',
+    allDoneDescription: 'Du hast für jede offene Aufgabe ein Foto.',
+    nextTaskDescription: 'Die nächste Aufgabe beginnt: %{start}.',
+    takePhotoFor: 'Foto aufnehmen: %{title}',
+    position: 'Aufgabe %{position} von %{taskCount}',
+    takePhoto: 'Foto aufnehmen',
+    chooseFromLibrary: 'Aus Mediathek wählen',
+    upcomingTitle: 'Noch nicht offen',
+    upcomingDescription: 'Sobald der Countdown abgelaufen ist, kannst du dein Foto hinzufügen.',
+    missingTitle: 'Aufgabe nicht mehr da',
+    ownPhoto: 'Dein Foto',
+    openOwnPhoto: 'Dein Foto öffnen',
+    winner: 'Gewinner',
+    replace: 'Ersetzen',
+    replaceTitle: 'Foto ersetzen?',
+    replaceDescription: 'Dein bisheriges Foto wird gelöscht, und seine Bewertungen gehen verloren.',
+    replaceRatedDescription: {
+        one: 'Dein bisheriges Foto wird gelöscht, und seine Bewertung geht verloren.',
+        other: 'Dein bisheriges Foto wird gelöscht, und seine %{count} Bewertungen gehen verloren.',
+    },
+    replaceQueuedDescription: 'Das Foto, das noch nicht angekommen ist, wird verworfen.',
+    replacesOwnPhoto: 'Dein bisheriges Foto bleibt, bis dieses angekommen ist.',
+    deleteTitle: 'Foto löschen?',
+    deleteDescription:
+        'Das Foto und seine Bewertungen werden für alle gelöscht. Solange die Aufgabe offen ist, kannst du ein neues hinzufügen.',
+    deleteConfirm: 'Foto löschen',
+    deleted: 'Foto gelöscht',
+    cameraDeniedTitle: 'Kamera erlauben',
+    cameraDeniedDescription:
+        'Knipsfest braucht die Kamera, damit du Fotos für die Aufgaben machen kannst. Erlaube sie in den Einstellungen oder wähle ein Foto aus deiner Mediathek.',
+    libraryDeniedTitle: 'Fotos erlauben',
+    libraryDeniedDescription:
+        'Knipsfest braucht Zugriff auf deine Mediathek, damit du ein Foto auswählen kannst. Erlaube ihn in den Einstellungen.',
+    camera: {
+        flip: 'Kamera wechseln',
+        flash: { off: 'Blitz: aus', auto: 'Blitz: automatisch', on: 'Blitz: an' },
+        flashBadge: { off: 'Aus', auto: 'Auto', on: 'An' },
+        review: 'Deine Aufnahme',
+        retake: 'Noch mal',
+        usePhoto: 'Foto nehmen',
+        discardDescription: 'Es wurde nicht gesendet und geht verloren.',
+        captureError: 'Die Aufnahme hat nicht geklappt. Versuch es bitte noch einmal.',
+        unavailableTitle: 'Die Kamera startet nicht',
+        unavailableDescription:
+            'Vielleicht nutzt sie gerade eine andere App. Schließ diese und versuch es noch einmal.',
+    },
+};

@@ -1,0 +1,96 @@
+import { Image } from 'expo-image';
+import Check from 'lucide-react-native/icons/check';
+import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Task } from '../../api/types';
+import { Button } from '../../components/molecules/Button';
+import { Notice } from '../../components/molecules/Notice';
+import { useTranslation } from '../../i18n/useTranslation';
+import { spacing } from '../../theme';
+import { useTaskState } from '../tasks/taskState';
+import { useSaveToPhone } from '../uploads/useSaveToPhone';
+import { getUploadTarget, useSubmitPhoto } from '../uploads/useSubmitPhoto';
+import { CaptureLayout } from './CaptureLayout';
+
+export interface CaptureReviewProps {
+    task: Task;
+    uri: string;
+    onRetake(): void;
+    onQueued(): void;
+}
+
+/** Shows a capture before it is sent. One that cannot be queued stays here, where it can be saved. */
+export function CaptureReview({ task, uri, onRetake, onQueued }: CaptureReviewProps) {
+    const { t } = useTranslation();
+    const isClosed = useTaskState(task) === 'closed';
+    const submitPhoto = useSubmitPhoto();
+    const { save, isSaving, isSaved, feedback } = useSaveToPhone(uri);
+    const [isSubmitting, setIsSubmitting] = useState(false);
+    const [submitError, setSubmitError] = useState<string | null>(null);
+    const errorMessage = isClosed && !isSubmitting ? t('errors.task_closed') : submitError;
+
+    async function submit() {
+        setIsSubmitting(true);
+        const result = await submitPhoto(getUploadTarget(task), uri);
+        if (result.isQueued) {
+            onQueued();
+        } else {
+            setSubmitError(result.errorMessage);
+            setIsSubmitting(false);
+        }
+    }
+
+    const picture = (
+        <Image
+            source={{ uri }}
+            contentFit='contain'
+            cachePolicy='none'
+            alt={t('tasks.camera.review')}
+            style={StyleSheet.absoluteFill}
+        />
+    );
+
+    return (
+        <CaptureLayout picture={picture}>
+            {errorMessage !== null && (
+                <>
+                    <Notice tone='error' message={errorMessage} />
+                    <Button
+                        variant='secondary'
+                        size='small'
+                        icon={isSaved ? Check : Download}
+                        label={t(isSaved ? 'uploads.saved' : 'uploads.saveToPhone')}
+                        loading={isSaving}
+                        disabled={isSaved}
+                        onPress={save}
+                    />
+                    {feedback}
+                </>
+            )}
+            {!isClosed && (
+                <View style={styles.actions}>
+                    <Button
+                        variant='secondary'
+                        label={t('tasks.camera.retake')}
+                        disabled={isSubmitting}
+                        onPress={onRetake}
+                        style={styles.action}
+                    />
+                    <Button
+                        label={t('tasks.camera.usePhoto')}
+                        loading={isSubmitting}
+                        onPress={submit}
+                        style={styles.action}
+                    />
+                </View>
+            )}
+        </CaptureLayout>
+    );
+}
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: 'row', gap: spacing.md },
+    action: { flex: 1 },
+});
