@@ -1,1 +1,49 @@
-export const moderation = {};
+export const moderation = {
+    reasons: {
+        i_am_in_photo: 'I am in this photo',
+        inappropriate: 'Inappropriate content',
+        harassment: 'Bullying or harassment',
+        spam: 'Spam or advertising',
+        other: 'Something else',
+    },
+    report: {
+        title: 'Report this photo',
+        description: 'You won’t see it again. The host sees your reason, but not your name.',
+        reason: 'Reason',
+        confirm: 'Send report',
+        done: 'Reported and hidden for you',
+    },
+    hide: {
+        title: 'Hide photos by %{name}?',
+        description:
+            'You won’t see their photos in this event, and they aren’t told. You can undo this in your profile.',
+        confirm: 'Hide photos',
+        done: 'Photos by %{name} are hidden',
+    },
+    hiddenMembers: {
+        title: 'Hidden guests',
+        description: 'You don’t see the photos of these guests. They don’t know that.',
+        emptyTitle: 'Nobody is hidden',
+        emptyDescription: 'To stop seeing someone’s photos, open one of them and hide that guest from its menu.',
+        undo: 'Unhide',
+        undoLabel: 'Unhide %{name}',
+        done: 'Photos by %{name} are visible again',
+    },
+    reportedPhotos: {
+        title: 'Reported photos',
+        description: 'Other guests can still see these photos until you remove them.',
+        emptyTitle: 'Nothing to review',
+        emptyDescription: 'When a guest reports a photo, you decide here whether it stays.',
+        reportCount: { one: '1 report', other: '%{count} reports' },
+        photoLabel: 'Reported photo by %{name}',
+        keep: 'Keep',
+        keepLabel: 'Keep the photo by %{name}',
+        kept: 'Photo kept',
+        remove: 'Remove',
+        removeLabel: 'Remove the photo by %{name}',
+        removeTitle: 'Remove this photo?',
+        removeDescription: 'The photo by %{name} and its ratings are deleted for everyone. This can’t be undone.',
+        removeConfirm: 'Remove photo',
+        removed: 'Photo removed',
+    },
+};

@@ -1,0 +1,194 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { InMemoryServer, renderApp, setAppState } from '../../../dev/testing';
+import { QUERY_CACHE_STORAGE_KEY } from '../../api/QueryProvider';
+import { DAY_MS } from '../../utils/duration';
+
+const EVENT_NAME = 'Summer party';
+const DENIED_TITLE = 'You no longer have access';
+
+async function pressButton(name) {
+    fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** The cache is saved when the app leaves the foreground. */
+async function readSavedCache(services) {
+    await setAppState('background');
+    await setAppState('active');
+    return services.keyValueStorage.get(QUERY_CACHE_STORAGE_KEY);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+async function openHome(eventOptions = {}) {
+    const server = new InMemoryServer();
+    const user = server.createUser();
+    const event = server.createEvent({ name: EVENT_NAME, guests: [user], ...eventOptions });
+    const photo = server.addPhoto({ task: event.tasks[0] });
+    const app = await renderApp({ server, token: user.token });
+    await screen.findByText(EVENT_NAME);
+    return { ...app, user, event, photo };
+}
+
+async function openGallery() {
+    const app = await openHome();
+    fireEvent.press(screen.getByText(EVENT_NAME));
+    fireEvent.press(await screen.findByRole('tab', { name: 'Gallery' }));
+    await screen.findByRole('button', { name: /^Photo by Marie/ });
+    return app;
+}
+
+async function openHomeAfterRemoval() {
+    const app = await openHome();
+    act(() => app.server.removeMember(app.event, app.user));
+    await screen.findByRole('button', { name: `Dismiss ${EVENT_NAME}` });
+    return app;
+}
+
+describe('a removed guest', () => {
+    test('sees the message at once, with no photo on any screen beneath', async () => {
+        const { server, event, user } = await openGallery();
+        await pressButton(/^Photo by Marie/);
+
+        act(() => server.removeMember(event, user));
+
+        await screen.findByText(DENIED_TITLE);
+        expect(screen.queryAllByLabelText(/Photo by Marie/, { includeHiddenElements: true })).toEqual([]);
+    });
+
+    test('keeps nothing of the event but its name in the saved cache', async () => {
+        const { server, services, event, user, photo } = await openGallery();
+        expect(await readSavedCache(services)).toContain(photo.id);
+
+        act(() => server.removeMember(event, user));
+
+        await screen.findByText(DENIED_TITLE);
+        expect(await readSavedCache(services)).not.toMatch(new RegExp(`${photo.id}|${event.joinCode}|The first dance`));
+    });
+
+    test('loses the image cache and the downloads', async () => {
+        const { server, services, event, user } = await openHome();
+        services.imageCache.uriByCacheKey.set('photo-thumbnail', 'file:///cache/photo.jpg');
+        services.photoFiles.downloadUris.add('file:///cache/downloads/photo.jpg');
+
+        act(() => server.removeMember(event, user));
+
+        await screen.findByRole('button', { name: `Dismiss ${EVENT_NAME}` });
+        expect([...services.imageCache.uriByCacheKey, ...services.photoFiles.downloadUris]).toEqual([]);
+    });
+
+    test('keeps a photo that was not uploaded', async () => {
+        const { server, services, event, user } = await openHome();
+        act(() => services.localNotifications.tapNotification({ eventId: event.id, taskId: event.tasks[0].id }));
+        server.setMode({ type: 'refusing', status: 503 }, /POST .*photos/);
+        await pressButton('Choose from library');
+        await waitFor(() => expect(services.photoFiles.uploadRequests).toHaveLength(1));
+
+        act(() => server.removeMember(event, user));
+
+        await screen.findByText(DENIED_TITLE);
+        expect(services.photoFiles.persistedFiles.size).toBe(1);
+    });
+
+    test('sends no further request while the message is shown', async () => {
+        const { server, event, user } = await openGallery();
+        act(() => server.removeMember(event, user));
+        await screen.findByText(DENIED_TITLE);
+        const requestCount = server.requests.length;
+
+        await act(() => new Promise((resolve) => setTimeout(resolve, 1500)));
+
+        expect(server.requests.slice(requestCount)).toEqual([]);
+    });
+
+    test('learns of it from a refused rating while the socket is down', async () => {
+        const { server, services, event, user } = await openGallery();
+        await pressButton(/^Photo by Marie/);
+        services.liveUpdates.isSocketDown = true;
+        server.removeMember(event, user);
+
+        fireEvent.press(await screen.findByLabelText('4 stars'));
+
+        expect(await screen.findByRole('button', { name: 'Back to my events' })).toBeOnTheScreen();
+    });
+
+    test('returns from a nested screen straight to Home', async () => {
+        const { server, event, user } = await openGallery();
+        await pressButton(/^Photo by Marie/);
+        act(() => server.removeMember(event, user));
+
+        await pressButton('Back to my events');
+
+        expect(await screen.findByRole('button', { name: 'Join event' })).toBeOnTheScreen();
+    });
+});
+
+describe('the row on Home', () => {
+    test.each([
+        [DENIED_TITLE, ({ server, event, user }) => server.removeMember(event, user)],
+        ['This event was deleted', ({ server, event }) => server.deleteEvent(event)],
+    ])('opens "%s" for a loss while the app was closed', async (expectedTitle, endAccess) => {
+        const app = await openHome();
+        app.services.liveUpdates.isSocketDown = true;
+        endAccess(app);
+
+        await app.restart();
+        await screen.findByRole('button', { name: `Dismiss ${EVENT_NAME}` });
+        await pressButton(EVENT_NAME);
+
+        expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+    });
+
+    test('survives a restart', async () => {
+        const { restart } = await openHomeAfterRemoval();
+
+        await restart();
+
+        expect(await screen.findByRole('button', { name: EVENT_NAME })).toBeOnTheScreen();
+    });
+
+    test('can be dismissed', async () => {
+        await openHomeAfterRemoval();
+
+        await pressButton(`Dismiss ${EVENT_NAME}`);
+
+        await waitFor(() => expect(screen.queryByText(EVENT_NAME)).toBeNull());
+    });
+});
+
+describe('at purgeAt', () => {
+    function advancePhoneClock(durationMs) {
+        const getRealNow = Date.now;
+        jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() + durationMs);
+    }
+
+    test('an open gallery turns into "Photos expired" while offline', async () => {
+        const { services } = await openGallery();
+        act(() => services.networkStatus.setConnected(false));
+
+        advancePhoneClock(31 * DAY_MS);
+
+        expect(await screen.findByRole('heading', { name: 'Photos expired' })).toBeOnTheScreen();
+    });
+
+    test('the photos leave the saved cache while offline', async () => {
+        const { services, photo } = await openGallery();
+        expect(await readSavedCache(services)).toContain(photo.id);
+        act(() => services.networkStatus.setConnected(false));
+
+        advancePhoneClock(31 * DAY_MS);
+
+        await screen.findByRole('heading', { name: 'Photos expired' });
+        expect(await readSavedCache(services)).not.toContain(photo.id);
+    });
+
+    test('the image cache is emptied once, not at every launch', async () => {
+        const { services, restart } = await openHome({ status: 'purged' });
+        await waitFor(() => expect(services.imageCache.clearCount).toBe(1));
+
+        await restart();
+
+        await screen.findByText(EVENT_NAME);
+        expect(services.imageCache.clearCount).toBe(1);
+    });
+});
