@@ -1,3 +1,55 @@
 import type { Messages } from '../en';
 
-export const photos: Messages['photos'] = {};
+export const photos: Messages['photos'] = {
+    filterLabel: 'Nach Aufgabe filtern',
+    allFilter: 'Alle · %{count}',
+    newPhotos: 'Neue Fotos',
+    fromOtherGuests: 'Von anderen Gästen · %{count}',
+    photoLabel: 'Foto von %{author}',
+    ownPhotoLabel: 'Dein Foto',
+    winner: 'Gewinner',
+    nextPageOffline: 'Weitere Fotos kommen, sobald du wieder Empfang hast.',
+    nextPageError: 'Weitere Fotos konnten nicht geladen werden.',
+    empty: {
+        title: 'Noch keine Fotos',
+        upcoming: 'Die Galerie füllt sich, sobald das Event beginnt.',
+        live: 'Such dir eine Aufgabe aus und knips das allererste.',
+        endedTitle: 'Keine Fotos',
+        ended: 'Bis zum Ende des Events hat niemand ein Foto geschickt.',
+        taskTitle: 'Hier ist noch nichts',
+        taskUpcoming: 'Diese Aufgabe hat noch nicht begonnen.',
+        taskOpen: 'Dein Foto könnte hier das erste sein.',
+        taskClosed: 'Zu dieser Aufgabe hat niemand ein Foto geschickt.',
+        openTask: 'Zur Aufgabe',
+        showAll: 'Alle Fotos zeigen',
+        otherGuestsUpcoming: 'Sobald die Aufgabe beginnt, siehst du hier die Fotos.',
+        otherGuestsOpen: 'Noch keine Fotos von anderen Gästen. Sobald eins ankommt, siehst du es hier.',
+        otherGuestsClosed: 'Kein anderer Gast hat ein Foto zu dieser Aufgabe geschickt.',
+    },
+    viewer: {
+        position: '%{position} von %{total}',
+        previous: 'Vorheriges Foto',
+        next: 'Nächstes Foto',
+        share: 'Teilen',
+        download: 'Herunterladen',
+        saved: 'In deinen Fotos gespeichert',
+        shareFailed: 'Teilen hat nicht geklappt. Versuch es noch einmal.',
+        saveFailed: 'Speichern hat nicht geklappt. Prüf deinen Empfang und den freien Speicher.',
+        libraryDeniedTitle: 'Speichern erlauben',
+        libraryDeniedDescription:
+            'Knipsfest braucht deine Erlaubnis, um dieses Foto in deiner Mediathek zu speichern. Deine anderen Fotos sieht die App nicht.',
+        loadFailedTitle: 'Das Foto lädt nicht',
+        loadFailedDescription: 'Prüf deinen Empfang und versuch es noch einmal.',
+        unavailableTitle: 'Foto entfernt',
+        menu: 'Optionen zum Foto',
+        report: 'Foto melden',
+        hideMember: 'Fotos von %{author} ausblenden',
+        remove: 'Foto entfernen',
+        removeTitle: 'Dieses Foto entfernen?',
+        removeDescription:
+            'Das Foto von %{author} und seine Bewertungen werden für alle gelöscht. Das lässt sich nicht rückgängig machen.',
+        removeWinnerDescription:
+            'Das Gewinnerfoto von %{author} wird für alle gelöscht, und kein anderes Foto rückt nach. Das lässt sich nicht rückgängig machen.',
+        removed: 'Foto für alle entfernt',
+    },
+};

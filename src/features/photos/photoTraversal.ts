@@ -1,0 +1,50 @@
+import type { Photo } from '../../api/types';
+
+function isObject(value: unknown): value is object {
+    return typeof value === 'object' && value !== null;
+}
+
+export function isPhoto(value: unknown): value is Photo {
+    return isObject(value) && 'urlsExpireAt' in value;
+}
+
+/** Searches a reply of any shape, such as a page, an event or the winners. */
+export function findPhoto(data: unknown, isMatch: (photo: Photo) => boolean): Photo | undefined {
+    if (isPhoto(data)) {
+        return isMatch(data) ? data : undefined;
+    }
+    for (const child of isObject(data) ? Object.values(data) : []) {
+        const photo = findPhoto(child, isMatch);
+        if (photo) {
+            return photo;
+        }
+    }
+    return undefined;
+}
+
+/** Copies a reply of any shape, with `transform` applied to each photo. */
+export function mapPhotos(data: unknown, transform: (photo: Photo) => Photo): unknown {
+    if (isPhoto(data)) {
+        return transform(data);
+    }
+    return mapChildren(data, (child) => mapPhotos(child, transform));
+}
+
+/** Copies a reply of any shape, without the matching photos that are elements of an array. */
+export function omitListedPhotos(data: unknown, isMatch: (photo: Photo) => boolean): unknown {
+    if (isPhoto(data)) {
+        return data;
+    }
+    const remainder = Array.isArray(data) ? data.filter((item) => !(isPhoto(item) && isMatch(item))) : data;
+    return mapChildren(remainder, (child) => omitListedPhotos(child, isMatch));
+}
+
+function mapChildren(data: unknown, transform: (child: unknown) => unknown): unknown {
+    if (Array.isArray(data)) {
+        return data.map(transform);
+    }
+    if (isObject(data)) {
+        return Object.fromEntries(Object.entries(data).map(([key, child]) => [key, transform(child)]));
+    }
+    return data;
+}
