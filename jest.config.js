@@ -3,6 +3,7 @@ process.env.TZ = 'Europe/Berlin';
 
 const DEVICE_TESTS = '<rootDir>/src/services/device/';
 const CONTRACT_TESTS = '<rootDir>/dev/contract/';
+const PHONE_BUILD_TESTS = '<rootDir>/dev/phoneBuild/';
 
 const commonOptions = { roots: ['<rootDir>/src', '<rootDir>/dev'] };
 
@@ -17,6 +18,10 @@ function createDeviceProject(platform) {
     };
 }
 
+function createNodeProject(displayName, directory) {
+    return { ...commonOptions, displayName, testEnvironment: 'node', testMatch: [`${directory}**/*.test.ts`] };
+}
+
 /** @type {import('jest').Config} */
 module.exports = {
     // The first render of a test file loads and transforms the whole app.
@@ -27,7 +32,7 @@ module.exports = {
             displayName: 'app',
             preset: 'jest-expo',
             testMatch: ['**/*.test.{ts,tsx}'],
-            testPathIgnorePatterns: [DEVICE_TESTS, CONTRACT_TESTS],
+            testPathIgnorePatterns: [DEVICE_TESTS, CONTRACT_TESTS, PHONE_BUILD_TESTS],
             resolver: 'react-native-worklets/jest/resolver.js',
             // Lucide ships .mjs files, which the preset neither matches nor lets through.
             transform: { '\\.mjs$': 'babel-jest' },
@@ -41,11 +46,7 @@ module.exports = {
         },
         createDeviceProject('ios'),
         createDeviceProject('android'),
-        {
-            ...commonOptions,
-            displayName: 'contract',
-            testEnvironment: 'node',
-            testMatch: [`${CONTRACT_TESTS}**/*.test.ts`],
-        },
+        createNodeProject('contract', CONTRACT_TESTS),
+        createNodeProject('phone-build', PHONE_BUILD_TESTS),
     ],
 };

@@ -19,7 +19,7 @@ export type LiveMessage =
 
 export interface LiveUpdateListener {
     onMessage(message: LiveMessage): void;
-    /** Called after every connection but the first: messages may have been lost in between. */
+    /** Called when a connection follows a disconnect or a failed attempt: messages may have been lost. */
     onReconnect(): void;
 }
 

@@ -1,0 +1,26 @@
+/** Request and response bodies are streams, which take several turns of the event loop to read. */
+const SETTLE_TURN_COUNT = 12;
+
+/** Replaces the timers and `Date` for each test of the calling file. */
+export function setUpFakeTime(): void {
+    beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+    afterEach(() => jest.useRealTimers());
+}
+
+async function settlePromises(): Promise<void> {
+    for (let turn = 0; turn < SETTLE_TURN_COUNT; turn += 1) {
+        await new Promise((resolve) => setImmediate(() => resolve(undefined)));
+    }
+}
+
+/** Advances in steps of at most a second, and lets the requests of each step finish before the next. */
+export async function advanceTime(durationMs: number): Promise<void> {
+    let remainingMs = durationMs;
+    await settlePromises();
+    do {
+        const stepMs = Math.min(remainingMs, 1_000);
+        jest.advanceTimersByTime(stepMs);
+        await settlePromises();
+        remainingMs -= stepMs;
+    } while (remainingMs > 0);
+}
