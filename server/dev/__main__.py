@@ -1,0 +1,10 @@
+"""The dev server: `python -m dev`."""
+
+from gevent import monkey
+
+# As under gunicorn's gevent worker. psycopg checks for the patch when it is imported, so this comes first.
+monkey.patch_all()
+
+from dev.server import run_dev_server  # noqa: E402
+
+run_dev_server()

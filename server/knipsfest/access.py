@@ -1,0 +1,121 @@
+"""The access checks with which every service function starts."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, select
+
+from knipsfest.clock import format_instant
+from knipsfest.context import Context
+from knipsfest.errors import ApiError, ErrorCode
+from knipsfest.events.locks import LockMode, lock_event
+from knipsfest.events.models import DeletedEvent, Event, EventStatus
+from knipsfest.memberships.models import IS_ACTIVE, Membership, MembershipRole
+from knipsfest.photos.models import Photo
+from knipsfest.ratings.finalization import finalize_event
+from knipsfest.tasks.models import Task
+from knipsfest.users.models import User
+
+SELECT_EVENT_AND_MEMBERSHIP = (
+    select(Event, Membership)
+    .outerjoin(Membership, and_(Membership.event_id == Event.id, Membership.user_id == bindparam("user_id"), IS_ACTIVE))
+    .where(Event.id == bindparam("event_id"))
+    .execution_options(populate_existing=True)
+)
+SELECT_EVENT_ID_BY_MODEL = {
+    model: select(model.event_id).where(model.id == bindparam("id")) for model in (Task, Photo, Membership)
+}
+NOT_FOUND_CODES = {
+    Task: ErrorCode.TASK_NOT_FOUND,
+    Photo: ErrorCode.PHOTO_NOT_FOUND,
+    Membership: ErrorCode.MEMBERSHIP_NOT_FOUND,
+}
+
+EventChild = type[Task] | type[Photo] | type[Membership]
+
+
+@dataclass(frozen=True)
+class Member:
+    """The caller as an active member of `event`, at the one instant `now` that the request's rules use."""
+
+    event: Event
+    membership: Membership
+    now: datetime
+
+    @property
+    def is_host(self) -> bool:
+        return self.membership.role is MembershipRole.HOST
+
+    @property
+    def is_purged(self) -> bool:
+        return self.event.get_status(self.now) is EventStatus.PURGED
+
+    @property
+    def has_results(self) -> bool:
+        return self.now >= self.event.ends_at and self.event.finalized_at is not None
+
+    def require_host(self) -> None:
+        if not self.is_host:
+            raise ApiError(403, ErrorCode.HOST_REQUIRED, f"only the host of event {self.event.id} may do this")
+
+    def require_unexpired_photos(self) -> None:
+        if self.is_purged:
+            message = f"photos of event {self.event.id} expired at {format_instant(self.event.purge_at)}"
+            raise ApiError(410, ErrorCode.PHOTOS_EXPIRED, message)
+
+
+def require_member(context: Context, user_id: UUID, event_id: UUID, lock_mode: LockMode | None = None) -> Member:
+    """Return the caller's active membership, or raise 403 or 404. A write passes the `lock_mode` that it needs.
+
+    An event that is due is finalized first, so results never depend on when the job runs. The exception is the shared
+    lock, which cannot be upgraded safely; no write under it can change a result once the event has ended.
+    """
+    session = context.session
+    if lock_mode is not None:
+        lock_event(session, event_id, lock_mode)
+    row = session.execute(SELECT_EVENT_AND_MEMBERSHIP, {"user_id": user_id, "event_id": event_id}).first()
+    if row is None:
+        if session.get(DeletedEvent, event_id) is not None:
+            raise ApiError(404, ErrorCode.EVENT_DELETED, f"event {event_id} was deleted by its host")
+        raise ApiError(404, ErrorCode.EVENT_NOT_FOUND, f"event {event_id} does not exist")
+    event, membership = row
+    if membership is None:
+        raise ApiError(403, ErrorCode.ACCESS_DENIED, f"caller has no active membership in event {event_id}")
+
+    member = Member(event, membership, context.now())
+    if event.is_finalization_due(member.now) and lock_mode is not LockMode.SHARED:
+        finalize_event(context, event_id)
+        if lock_mode is None:
+            context.commit_transaction()
+    return member
+
+
+def require_host(context: Context, user_id: UUID, event_id: UUID, lock_mode: LockMode | None = None) -> Member:
+    member = require_member(context, user_id, event_id, lock_mode)
+    member.require_host()
+    return member
+
+
+def create_not_found_error(model: EventChild, row_id: UUID) -> ApiError:
+    return ApiError(404, NOT_FOUND_CODES[model], f"{model.__name__.lower()} {row_id} does not exist")
+
+
+def find_event_id(context: Context, model: EventChild, row_id: UUID) -> UUID:
+    """Return the id of the event that a task, photo or membership belongs to, or raise 404."""
+    event_id = context.session.scalar(SELECT_EVENT_ID_BY_MODEL[model], {"id": row_id})
+    if event_id is None:
+        raise create_not_found_error(model, row_id)
+    return event_id
+
+
+def create_unknown_user_error(user_id: UUID) -> ApiError:
+    return ApiError(401, ErrorCode.INVALID_TOKEN, f"user {user_id} does not exist")
+
+
+def lock_user(context: Context, user_id: UUID) -> User:
+    """Serialize a user's joins, new events, renames and deletion. Call it before locking an event."""
+    user = context.session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+    if user is None:
+        raise create_unknown_user_error(user_id)
+    return user

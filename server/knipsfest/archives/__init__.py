@@ -1,0 +1,1 @@
+"""An event's photos as one streamed ZIP file."""

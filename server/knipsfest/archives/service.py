@@ -1,0 +1,90 @@
+"""Selects an archive's photos in one query, then streams them with one photo in memory at a time."""
+
+from collections.abc import Iterator
+from contextlib import suppress
+from dataclasses import dataclass
+from uuid import UUID
+
+from zipstream import ZipStream
+
+from knipsfest.access import Member, require_member
+from knipsfest.archives.names import UniquePaths, sanitize_name
+from knipsfest.clock import format_instant
+from knipsfest.context import Context
+from knipsfest.errors import ApiError, ErrorCode
+from knipsfest.photos.images import Variant
+from knipsfest.photos.media import SELECT_MEDIA_ACCESS
+from knipsfest.photos.models import Photo
+from knipsfest.photos.queries import AUTHOR_NAME, IS_WINNER, SELECT_VISIBLE_PHOTOS, SELECTION_CONDITIONS, fetch_rows
+from knipsfest.photos.schemas import PhotoSelection
+from knipsfest.photos.storage_keys import get_storage_key
+from knipsfest.storage import MissingFileError
+from knipsfest.tasks.models import Task
+from knipsfest.users.models import User
+
+WINNER_MARKS = {"en": "Winner", "de": "Gewinner"}
+
+SELECT_ENTRIES = (
+    SELECT_VISIBLE_PHOTOS.with_only_columns(
+        Photo.id, Task.position, Task.title, AUTHOR_NAME.label("author_name"), IS_WINNER.label("is_winner")
+    )
+    .join_from(Photo, Task, Task.id == Photo.task_id)
+    .order_by(Task.position, Photo.uploaded_at, Photo.id)
+)
+
+
+class AccessLostError(Exception):
+    """Aborts a download, so that the client does not mistake the part it received for a complete archive."""
+
+
+@dataclass(frozen=True)
+class Archive:
+    file_name: str
+    chunks: Iterator[bytes]
+
+
+def create_archive(context: Context, user_id: UUID, event_id: UUID, selection: PhotoSelection) -> Archive:
+    member = require_member(context, user_id, event_id)
+    member.require_unexpired_photos()
+    if selection is PhotoSelection.WINNERS and not member.has_results:
+        raise ApiError(409, ErrorCode.EVENT_NOT_ENDED, f"event ends at {format_instant(member.event.ends_at)}")
+    paths_by_photo_id = _assign_paths(context, member, selection, context.session.get_one(User, user_id).locale)
+    file_name = sanitize_name(member.event.name, fallback="Knipsfest") + ".zip"
+    chunks = _stream_archive(context, member.membership.id, paths_by_photo_id)
+    context.close_session()
+    return Archive(file_name, chunks)
+
+
+def _assign_paths(context: Context, member: Member, selection: PhotoSelection, locale: str) -> dict[UUID, str]:
+    """Return paths such as `01 First dance/Winner - Anna.jpg`."""
+    unique_paths = UniquePaths()
+    paths_by_photo_id = {}
+    for row in fetch_rows(context, member, SELECT_ENTRIES.where(*SELECTION_CONDITIONS[selection])):
+        directory = f"{row.position + 1:02} {sanitize_name(row.title, fallback='-')}"
+        winner_mark = f"{WINNER_MARKS[locale]} - " if member.has_results and row.is_winner else ""
+        stem = f"{directory}/{winner_mark}{sanitize_name(row.author_name, fallback='-')}"
+        paths_by_photo_id[row.id] = unique_paths.reserve_path(stem, ".jpg")
+    return paths_by_photo_id
+
+
+def _stream_archive(context: Context, membership_id: UUID, paths_by_photo_id: dict[UUID, str]) -> Iterator[bytes]:
+    stream = ZipStream()
+    for photo_id, path in paths_by_photo_id.items():
+        data = _read_original(context, membership_id, photo_id)
+        if data is not None:
+            stream.add(data, path)
+            yield from stream.all_files()
+    yield from stream.footer()
+
+
+def _read_original(context: Context, membership_id: UUID, photo_id: UUID) -> bytes | None:
+    """Repeat the check of a media request, because a download can take an hour. Return None for a removed photo."""
+    with context.database.autocommit_engine.connect() as connection:
+        row = connection.execute(SELECT_MEDIA_ACCESS, {"photo_id": photo_id, "membership_id": membership_id}).first()
+    if row is None or context.now() >= row.purge_at:
+        raise AccessLostError(f"membership {membership_id} lost access during its archive download")
+    event_id, _, ready_photo_id = row
+    if ready_photo_id is not None:
+        with suppress(MissingFileError):
+            return context.services.storage.read_file(get_storage_key(event_id, photo_id, Variant.ORIGINAL))
+    return None

@@ -1,0 +1,62 @@
+"""Connection pools and the base class of the models."""
+
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+
+from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy.orm import DeclarativeBase, sessionmaker
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        datetime: DateTime(timezone=True),
+        str: Text,
+        StrEnum: Enum(
+            StrEnum, native_enum=False, length=20, values_callable=lambda members: [member.value for member in members]
+        ),
+    }
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Parse a `postgresql://` address and select the psycopg 3 driver."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str, pool_size: int = 1, isolation_level: str = "READ COMMITTED") -> Engine:
+    # There is no pre-ping: after a PostgreSQL restart one request gets 503, and SQLAlchemy then replaces the pool.
+    return create_engine(
+        parse_database_url(database_url),
+        isolation_level=isolation_level,
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Parameters include nicknames and push tokens, which must not reach the log through an exception.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC -c jit=off"},
+    )
+
+
+class Database:
+    """Two lazy pools: one for transactions, one for single reads that need no BEGIN and ROLLBACK round trips."""
+
+    def __init__(self, database_url: str, pool_size: int) -> None:
+        self.engine = create_database_engine(database_url, pool_size)
+        self.autocommit_engine = create_database_engine(database_url, max(1, pool_size // 2), "AUTOCOMMIT")
+        self.create_session = sessionmaker(self.engine, expire_on_commit=False)
+
+    def dispose_pools(self) -> None:
+        self.engine.dispose()
+        self.autocommit_engine.dispose()

@@ -1,0 +1,1 @@
+"""Events, their join codes and their lifecycle."""

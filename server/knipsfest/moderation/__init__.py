@@ -1,0 +1,1 @@
+"""Photo reports and blocks."""

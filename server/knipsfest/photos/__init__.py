@@ -1,0 +1,1 @@
+"""Uploads, the gallery and signed media."""

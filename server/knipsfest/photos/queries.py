@@ -1,0 +1,115 @@
+"""Reads photos as one member sees them.
+
+The statements are built once, with the parameters `event_id` and `viewer_id`, and return plain rows: building
+statements and ORM objects per request would cost more than running them.
+"""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Executable, Row, and_, bindparam, exists, select
+
+from knipsfest.access import Member, create_not_found_error
+from knipsfest.context import Context
+from knipsfest.memberships.models import Membership
+from knipsfest.moderation.models import Block, Report
+from knipsfest.photos.images import Variant
+from knipsfest.photos.media import MediaSigner, compute_url_expiry
+from knipsfest.photos.models import IS_READY, Photo
+from knipsfest.photos.schemas import PhotoSchema, PhotoSelection
+from knipsfest.ratings.models import Rating
+
+PhotoRow = Row[*tuple[Any, ...]]
+
+EVENT_ID = bindparam("event_id", type_=Photo.event_id.type)
+VIEWER_ID = bindparam("viewer_id", type_=Membership.id.type)
+
+IS_OWN = Photo.author_membership_id == VIEWER_ID
+IS_WINNER = Photo.final_rank == 1
+IS_VISIBLE = and_(
+    IS_READY,
+    ~exists().where(Report.photo_id == Photo.id, Report.reporter_membership_id == VIEWER_ID).correlate(Photo),
+    ~exists()
+    .where(Block.blocked_membership_id == Photo.author_membership_id, Block.blocker_membership_id == VIEWER_ID)
+    .correlate(Photo),
+)
+SELECTION_CONDITIONS = {PhotoSelection.ALL: [], PhotoSelection.WINNERS: [IS_WINNER], PhotoSelection.OWN: [IS_OWN]}
+NEWEST_FIRST = (Photo.uploaded_at.desc(), Photo.id.desc())
+
+# Subqueries rather than joins, so that PostgreSQL looks up names and stars only for the rows that pass the limit.
+AUTHOR_NAME = select(Membership.display_name).where(Membership.id == Photo.author_membership_id).correlate(Photo)
+CALLER_STARS = (
+    select(Rating.stars).where(Rating.photo_id == Photo.id, Rating.rater_membership_id == VIEWER_ID).correlate(Photo)
+)
+SELECT_PHOTOS = select(
+    Photo.id,
+    Photo.task_id,
+    Photo.status,
+    Photo.author_membership_id,
+    Photo.upload_id,
+    Photo.width,
+    Photo.height,
+    Photo.average_color,
+    Photo.uploaded_at,
+    Photo.rating_count,
+    Photo.star_sum,
+    Photo.final_rank,
+    AUTHOR_NAME.label("author_name"),
+    CALLER_STARS.label("caller_stars"),
+).where(Photo.event_id == EVENT_ID)
+SELECT_VISIBLE_PHOTOS = SELECT_PHOTOS.where(IS_VISIBLE)
+SELECT_VISIBLE_PHOTO = SELECT_VISIBLE_PHOTOS.where(Photo.id == bindparam("photo_id"))
+
+
+def fetch_rows(context: Context, member: Member, statement: Executable, **parameters: object) -> Sequence[PhotoRow]:
+    """Run `statement` with the member's `event_id` and `viewer_id`."""
+    parameters.update(event_id=member.event.id, viewer_id=member.membership.id)
+    context.session.flush()
+    return context.session.connection().execute(statement, parameters).all()
+
+
+def serialize_photos(context: Context, member: Member, rows: Sequence[PhotoRow]) -> list[PhotoSchema]:
+    """Build the responses for rows of `SELECT_PHOTOS`. Averages and winners appear only once the event has results."""
+    event_id, viewer_id, has_results = member.event.id, member.membership.id, member.has_results
+    signer = MediaSigner(context.settings.secret_key, viewer_id, compute_url_expiry(member.now))
+    urls_expire_at = signer.expires_at
+    photos = []
+    for row in rows:
+        photo_id = str(row.id)
+        is_own = row.author_membership_id == viewer_id
+        photo = PhotoSchema(
+            id=row.id,
+            event_id=event_id,
+            task_id=row.task_id,
+            status=row.status,
+            author_membership_id=row.author_membership_id,
+            author_name=row.author_name,
+            is_own=is_own,
+            upload_id=row.upload_id if is_own else None,
+            width=row.width,
+            height=row.height,
+            average_color=row.average_color,
+            uploaded_at=row.uploaded_at,
+            rating_count=row.rating_count,
+            caller_stars=row.caller_stars,
+            avg_rating=row.star_sum / row.rating_count if has_results and row.rating_count else None,
+            is_winner=has_results and row.final_rank == 1,
+            thumbnail_url=signer.sign_media_url(photo_id, Variant.THUMBNAIL),
+            medium_url=signer.sign_media_url(photo_id, Variant.MEDIUM),
+            original_url=signer.sign_media_url(photo_id, Variant.ORIGINAL),
+            urls_expire_at=urls_expire_at,
+        )
+        photos.append(photo)
+    return photos
+
+
+def fetch_photos(context: Context, member: Member, statement: Executable, **parameters: object) -> list[PhotoSchema]:
+    return serialize_photos(context, member, fetch_rows(context, member, statement, **parameters))
+
+
+def require_visible_photo(context: Context, member: Member, photo_id: UUID) -> PhotoSchema:
+    photos = fetch_photos(context, member, SELECT_VISIBLE_PHOTO, photo_id=photo_id)
+    if not photos:
+        raise create_not_found_error(Photo, photo_id)
+    return photos[0]

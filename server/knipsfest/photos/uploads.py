@@ -1,0 +1,172 @@
+"""Accepts uploads: check, process and store the files without a database connection, then check again and commit."""
+
+from dataclasses import dataclass, replace
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID, uuid4
+
+from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from knipsfest.access import Member, create_not_found_error, require_member
+from knipsfest.clock import format_instant
+from knipsfest.context import Context
+from knipsfest.errors import ApiError, ErrorCode
+from knipsfest.events.locks import LockMode
+from knipsfest.jobs.file_deletions import delete_files_after_commit
+from knipsfest.memberships.models import Membership
+from knipsfest.photos.images import ProcessedImage, TooManyPixelsError, UnsupportedImageError, Variant, process_image
+from knipsfest.photos.models import IS_READY, Photo, PhotoStatus
+from knipsfest.photos.queries import IS_OWN, SELECT_PHOTOS, VIEWER_ID, fetch_photos, fetch_rows
+from knipsfest.photos.removal import change_photo_count, remove_photos
+from knipsfest.photos.schemas import PhotoSchema
+from knipsfest.photos.storage_keys import get_storage_key
+from knipsfest.ratings.queue_order import UNRATED_PRIORITY
+from knipsfest.storage import StorageError
+from knipsfest.tasks.models import Task
+from knipsfest.tasks.windows import Window, is_upload_in_time
+
+MAX_FILE_BYTE_COUNT = 8 * 1024 * 1024
+
+IS_OWN_IN_TASK = and_(IS_OWN, Photo.task_id == bindparam("task_id"))
+SELECT_TASK = select(Task.event_id, Task.opens_at, Task.closes_at).where(Task.id == bindparam("task_id"))
+SELECT_OWN_UPLOAD = SELECT_PHOTOS.where(IS_OWN, Photo.upload_id == bindparam("upload_id"))
+SELECT_LATEST_CAPTURE = select(func.max(Photo.captured_at)).where(IS_OWN_IN_TASK)
+LOCK_MEMBERSHIP = select(Membership.id).where(Membership.id == VIEWER_ID).with_for_update(key_share=True)
+LOCK_CURRENT_PHOTO = (
+    select(Photo.id, Photo.rating_count).where(IS_OWN_IN_TASK, IS_READY).with_for_update(key_share=True)
+)
+INSERT_PHOTO = insert(Photo).on_conflict_do_nothing(index_elements=[Photo.upload_id]).returning(Photo.id)
+
+
+@dataclass(frozen=True)
+class Upload:
+    task_id: UUID
+    upload_id: UUID
+    captured_at: datetime
+    data: bytes
+
+
+class UploadResult(NamedTuple):
+    photo: PhotoSchema
+    is_replay: bool
+
+
+def upload_photo(context: Context, user_id: UUID, upload: Upload) -> UploadResult:
+    """Call this when the whole request body has arrived: the deadline applies to that instant."""
+    arrived_at = context.now()
+    upload = replace(upload, captured_at=min(upload.captured_at, arrived_at))
+
+    member, window = require_upload_access(context, user_id, upload.task_id, lock_mode=None)
+    if replayed_photo := find_own_upload(context, member, upload):
+        return UploadResult(replayed_photo, is_replay=True)
+    require_open_window(window, upload, arrived_at)
+    event_id = member.event.id
+    context.close_session()
+
+    image = create_variants(upload.data)
+    photo_id = uuid4()
+    try:
+        for variant, data in image.variants.items():
+            context.services.storage.write_file(get_storage_key(event_id, photo_id, variant), data)
+        result = commit_photo(context, user_id, upload, photo_id, image, arrived_at)
+    except (ApiError, StorageError):
+        # Not after a database error: the commit may have succeeded, and a ready photo must keep its files.
+        discard_files(context, event_id, photo_id)
+        raise
+    if result.is_replay:
+        discard_files(context, event_id, photo_id)
+    return result
+
+
+def require_upload_access(
+    context: Context, user_id: UUID, task_id: UUID, lock_mode: LockMode | None
+) -> tuple[Member, Window]:
+    task = context.session.execute(SELECT_TASK, {"task_id": task_id}).first()
+    if task is None:
+        raise create_not_found_error(Task, task_id)
+    member = require_member(context, user_id, task.event_id, lock_mode)
+    member.require_unexpired_photos()
+    return member, Window(task.opens_at, task.closes_at)
+
+
+def find_own_upload(context: Context, member: Member, upload: Upload) -> PhotoSchema | None:
+    """Return the photo, of any status, that this member has uploaded to the task under the same upload id."""
+    photos = fetch_photos(context, member, SELECT_OWN_UPLOAD, upload_id=upload.upload_id)
+    return next((photo for photo in photos if photo.task_id == upload.task_id), None)
+
+
+def require_open_window(window: Window, upload: Upload, arrived_at: datetime) -> None:
+    if arrived_at < window.opens_at:
+        message = f"task {upload.task_id} opens at {format_instant(window.opens_at)}"
+        raise ApiError(409, ErrorCode.TASK_NOT_OPEN, message)
+    if not is_upload_in_time(window, upload.captured_at, arrived_at):
+        message = f"task {upload.task_id} closed at {format_instant(window.closes_at)}"
+        raise ApiError(409, ErrorCode.TASK_CLOSED, message)
+
+
+def create_variants(data: bytes) -> ProcessedImage:
+    if len(data) > MAX_FILE_BYTE_COUNT:
+        raise ApiError(
+            413, ErrorCode.PAYLOAD_TOO_LARGE, f"file has {len(data)} bytes; the limit is {MAX_FILE_BYTE_COUNT}"
+        )
+    try:
+        return process_image(data)
+    except TooManyPixelsError as error:
+        raise ApiError(413, ErrorCode.TOO_MANY_PIXELS, f"file: {error}") from error
+    except UnsupportedImageError as error:
+        raise ApiError(415, ErrorCode.UNSUPPORTED_IMAGE, f"file must be a complete JPEG: {error}") from error
+
+
+def commit_photo(
+    context: Context, user_id: UUID, upload: Upload, photo_id: UUID, image: ProcessedImage, arrived_at: datetime
+) -> UploadResult:
+    member, _ = require_upload_access(context, user_id, upload.task_id, LockMode.SHARED)
+    # Serializes this member's uploads, so that of two copies of one request the second is a replay.
+    fetch_rows(context, member, LOCK_MEMBERSHIP)
+    if replayed_photo := find_own_upload(context, member, upload):
+        return UploadResult(replayed_photo, is_replay=True)
+    remove_replaced_photo(context, member, upload)
+
+    values = {
+        "id": photo_id,
+        "event_id": member.event.id,
+        "task_id": upload.task_id,
+        "author_membership_id": member.membership.id,
+        "upload_id": upload.upload_id,
+        "status": PhotoStatus.READY,
+        "width": image.width,
+        "height": image.height,
+        "byte_count": len(image.variants[Variant.ORIGINAL]),
+        "average_color": image.average_color,
+        "captured_at": upload.captured_at,
+        "uploaded_at": arrived_at,
+        "queue_priority": UNRATED_PRIORITY,
+    }
+    if context.session.connection().scalar(INSERT_PHOTO, values) is None:
+        raise ApiError(409, ErrorCode.UPLOAD_ID_CONFLICT, f"uploadId {upload.upload_id} belongs to another upload")
+    [photo] = fetch_photos(context, member, SELECT_OWN_UPLOAD, upload_id=upload.upload_id)
+    change_photo_count(context, upload.task_id, 1)
+    context.publish_change(member.event.id, "photos")
+    context.commit_transaction()
+    return UploadResult(photo, is_replay=False)
+
+
+def remove_replaced_photo(context: Context, member: Member, upload: Upload) -> None:
+    """Remove the member's current photo of the task, or raise 409 if `upload` may not take its place."""
+    [(latest_captured_at,)] = fetch_rows(context, member, SELECT_LATEST_CAPTURE, task_id=upload.task_id)
+    if latest_captured_at is None:
+        return
+    if upload.captured_at < latest_captured_at:
+        message = f"a photo captured later, at {format_instant(latest_captured_at)}, has already been uploaded"
+        raise ApiError(409, ErrorCode.UPLOAD_SUPERSEDED, message)
+    for current_photo in fetch_rows(context, member, LOCK_CURRENT_PHOTO, task_id=upload.task_id):
+        if current_photo.rating_count > 0 and member.event.are_ratings_locked(member.now):
+            raise ApiError(409, ErrorCode.RATINGS_LOCKED, f"photo {current_photo.id} is rated and the event has ended")
+        remove_photos(context, member.event.id, Photo.id == current_photo.id)
+
+
+def discard_files(context: Context, event_id: UUID, photo_id: UUID) -> None:
+    context.close_session()
+    delete_files_after_commit(context, event_id, [photo_id])
+    context.commit_transaction()

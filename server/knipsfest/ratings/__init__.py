@@ -1,0 +1,1 @@
+"""Ratings, the rating queue and winners."""

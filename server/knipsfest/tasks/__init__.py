@@ -1,0 +1,1 @@
+"""Photo tasks and the template library."""

@@ -1,0 +1,1 @@
+"""Anonymous users and their sessions."""
