@@ -11,7 +11,7 @@ from dev.scenes.scenery import add_reflection, create_grass, paint_clouds, paint
 from dev.scenes.shapes import create_limb, paint_backlit_shape, paint_shape, transform_shape
 
 SILHOUETTE = parse_color("#0d0712")
-STAGE_PALETTES = ["#ff4f9a #7a5cff #3fd4ff", "#ff9a3c #ff4f6d #ffd98a", "#35e0d0 #4f7bff #d46bff"]
+STAGE_PALETTES = ["#ff4f9a #7a5cff #3fd4ff", "#ff9a3c #ff4f6d #b45cff", "#35e0d0 #4f7bff #d46bff"]
 SUNSET_SKIES = ["#35306e #8c4a8a #ee7a72 #ffc06e", "#27457a #7a6a9e #f0907a #ffd27d", "#4a2458 #b8446a #f7804f #ffc45c"]
 CONFETTI_COLORS = parse_colors("#ffd166 #ff6b6b #4ecdc4 #fff3dc #c084fc #ffd166")
 CONFETTI_PIECE = [np.array([(-1, -0.5), (0.8, -0.6), (1, 0.5), (-0.8, 0.6)])]
@@ -118,8 +118,8 @@ def draw_mirror_ball(canvas: Canvas) -> None:
     colors = parse_colors(canvas.pick_item(STAGE_PALETTES))
     center, radius = (canvas.pick_number(-0.08, 0.08), canvas.top * 0.22), canvas.pick_number(0.23, 0.27)
     canvas.fill_gradient("#0b0722 #1d1042 #2b1038")
-    add_glow(canvas, (canvas.left, 0), 0.45, colors[0] * 0.22)
-    add_glow(canvas, (canvas.right, 0.1), 0.45, colors[2] * 0.2)
+    add_glow(canvas, (canvas.left, 0), 0.45, colors[0] ** 2 * 0.22)
+    add_glow(canvas, (canvas.right, 0.1), 0.45, colors[2] ** 2 * 0.14)
     directions = np.arctan2(canvas.y - center[1], canvas.x - center[0])
     rays = np.interp(directions, np.linspace(-math.pi, math.pi, 170), np.pad(canvas.random.random(168) ** 6, 1))
     canvas.add_light(

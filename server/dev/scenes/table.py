@@ -104,13 +104,17 @@ def draw_birthday_cake(canvas: Canvas) -> None:
 
 def paint_flute(canvas: Canvas, rim_center: Point, bowl_height: float, angle: float, drink: Array) -> None:
     """Paint a champagne flute. Local y runs from 0 at the rim to 1 at the bottom of the bowl."""
-    region = canvas.get_local_region(rim_center, bowl_height, extent=2, angle=angle)
+    region = canvas.get_local_region(rim_center, bowl_height, extent=1.7, angle=angle)
     x, y = region.x, region.y
     bowl_y = np.clip(y, 0, 1)
     half_width = 0.012 + (0.15 + 0.085 * bowl_y) * (1 - bowl_y**3.2) ** 0.9 + 0.008 * compute_falloff(y - 1, 0.1)
+    half_width += 0.03 * compute_falloff(y - 1.57, 0.05)
     across = x / half_width
     curve = np.sqrt(np.maximum(1 - across**2, 0))
+    foot_distance = np.sqrt((x / 0.17) ** 2 + ((y - 1.56) / 0.035) ** 2)
+    foot = 0.07 * compute_coverage(foot_distance - 1, 0.1) + 0.7 * compute_falloff(foot_distance - 1, 0.07)
     glass = compute_coverage(abs(x) - half_width, 0.006) * compute_coverage(-y - 0.03 * curve, 0.006)
+    glass *= compute_coverage(y - 1.56, 0.02)
 
     below_surface = x * math.sin(angle) + y * math.cos(angle) - 0.24
     liquid = glass * compute_coverage(-below_surface, 0.008) * compute_coverage(y - 0.95, 0.03)
@@ -122,7 +126,7 @@ def paint_flute(canvas: Canvas, rim_center: Point, bowl_height: float, angle: fl
     edges = compute_falloff(abs(x) - half_width + 0.004, 0.005) * 0.7
     rim = compute_falloff(abs(y) - 0.03 * curve + 0.003, 0.004) * 0.9
     streak = compute_coverage(abs(across + 0.58) - 0.06, 0.1) * compute_falloff(y - 0.35, 0.3) * 0.8
-    region.add_light(WARM_WHITE**0.6 * (glass * (0.035 + foam + edges + rim + streak)))
+    region.add_light(WARM_WHITE**0.6 * (glass * (0.035 + foam + edges + rim + streak) + foot))
 
     for _ in range(110):
         depth = canvas.pick_number(0.29, 0.88)
