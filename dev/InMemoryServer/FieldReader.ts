@@ -91,7 +91,9 @@ export class FieldReader {
 export async function parseBody(request: Request): Promise<Record<string, unknown> | null> {
     try {
         if (request.headers.get('Content-Type')?.startsWith('multipart/form-data')) {
-            return Object.fromEntries(await request.formData());
+            // React Native's global types hide that Node's FormData is iterable.
+            const form = (await request.formData()) as unknown as Iterable<[string, unknown]>;
+            return Object.fromEntries(form);
         }
         const body: unknown = JSON.parse((await request.text()) || '{}');
         return isObject(body) ? body : null;

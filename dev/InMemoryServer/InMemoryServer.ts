@@ -131,7 +131,7 @@ export class InMemoryServer implements HttpTransport {
     }
 
     getEvents(): EventRecord[] {
-        return this.store.events.filter((event) => !event.isDeleted);
+        return this.store.existingEvents;
     }
 
     /** Returns the body that `GET /events/{eventId}` gives `user`. */

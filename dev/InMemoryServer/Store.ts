@@ -12,6 +12,7 @@ interface Subscription {
 /** The server's whole state: records, clock and live update subscriptions. */
 export class Store {
     readonly users = new Set<UserRecord>();
+    /** Includes deleted events, which answer `event_deleted`. */
     readonly events: EventRecord[] = [];
     clockOffsetMs = 0;
     private readonly subscriptions = new Set<Subscription>();
@@ -21,6 +22,10 @@ export class Store {
         return Date.now() + this.clockOffsetMs;
     }
 
+    get existingEvents(): EventRecord[] {
+        return this.events.filter((event) => !event.isDeleted);
+    }
+
     /** Returns sequential UUIDs, so that a test sees the same ids in every run. */
     createId(): string {
         this.idCount += 1;
@@ -28,7 +33,10 @@ export class Store {
     }
 
     createJoinCode(): string {
-        const pickCharacter = () => JOIN_CODE_ALPHABET.charAt(Math.floor(Math.random() * JOIN_CODE_ALPHABET.length));
+        function pickCharacter(): string {
+            return JOIN_CODE_ALPHABET.charAt(Math.floor(Math.random() * JOIN_CODE_ALPHABET.length));
+        }
+
         return Array.from({ length: JOIN_CODE_LENGTH }, pickCharacter).join('');
     }
 

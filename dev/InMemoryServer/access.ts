@@ -28,7 +28,7 @@ export function findMembership(event: EventRecord, user: UserRecord): Membership
 }
 
 export function getUserMemberships(store: Store, user: UserRecord): MembershipRecord[] {
-    return store.events.filter((event) => !event.isDeleted).flatMap((event) => findMembership(event, user) ?? []);
+    return store.existingEvents.flatMap((event) => findMembership(event, user) ?? []);
 }
 
 export function isHost(membership: MembershipRecord): boolean {
@@ -77,14 +77,18 @@ export function requireEvent(context: RequestContext): { event: EventRecord; cal
 
 export function requireTask(context: RequestContext): { task: TaskRecord; caller: MembershipRecord } {
     const user = requireUser(context);
-    const task = context.store.events.flatMap((event) => event.tasks).find(({ id }) => id === context.resourceId);
+    const task = context.store.existingEvents
+        .flatMap((event) => event.tasks)
+        .find(({ id }) => id === context.resourceId);
     if (!task) throw new HttpError('task_not_found');
     return { task, caller: requireMembership(task.event, user) };
 }
 
 export function requirePhoto(context: RequestContext): { photo: PhotoRecord; caller: MembershipRecord } {
     const user = requireUser(context);
-    const photo = context.store.events.flatMap((event) => event.photos).find(({ id }) => id === context.resourceId);
+    const photo = context.store.existingEvents
+        .flatMap((event) => event.photos)
+        .find(({ id }) => id === context.resourceId);
     if (!photo) throw new HttpError('photo_not_found');
     const caller = requireMembership(photo.task.event, user);
     requireUnpurged(caller.event, context.store.now);
@@ -94,7 +98,9 @@ export function requirePhoto(context: RequestContext): { photo: PhotoRecord; cal
 
 export function requireMember(context: RequestContext): { member: MembershipRecord; caller: MembershipRecord } {
     const user = requireUser(context);
-    const member = context.store.events.flatMap(getActiveMemberships).find(({ id }) => id === context.resourceId);
+    const member = context.store.existingEvents
+        .flatMap(getActiveMemberships)
+        .find(({ id }) => id === context.resourceId);
     if (!member) throw new HttpError('membership_not_found');
     return { member, caller: requireMembership(member.event, user) };
 }

@@ -10,9 +10,17 @@ const DIRECTORY_END_SIGNATURE = 0x06054b50;
 const ZIP_VERSION = 20;
 const CRC32_POLYNOMIAL = 0xedb88320;
 
-const encodeUint16 = (value: number) => [value & 0xff, (value >>> 8) & 0xff];
-const encodeUint32 = (value: number) => [...encodeUint16(value), ...encodeUint16(value >>> 16)];
-const encodeZeros = (byteCount: number) => new Array<number>(byteCount).fill(0);
+function encodeUint16(value: number): number[] {
+    return [value & 0xff, (value >>> 8) & 0xff];
+}
+
+function encodeUint32(value: number): number[] {
+    return [...encodeUint16(value), ...encodeUint16(value >>> 16)];
+}
+
+function encodeZeros(byteCount: number): number[] {
+    return new Array<number>(byteCount).fill(0);
+}
 
 function computeCrc32(content: Uint8Array): number {
     let crc = ~0;

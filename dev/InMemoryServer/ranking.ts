@@ -29,8 +29,8 @@ function rankPhotos(task: TaskRecord): RankedPhotoRecord[] {
 
 /** Stands in for the server's scheduled job. It runs before every request. */
 export function finalizeDueEvents(store: Store): void {
-    for (const event of store.events) {
-        if (event.isFinalized || event.isDeleted || store.now < event.endsAt) continue;
+    for (const event of store.existingEvents) {
+        if (event.isFinalized || store.now < event.endsAt) continue;
         event.tasks.forEach((task) => (task.ranking = rankPhotos(task)));
         event.isFinalized = true;
         store.publishChanges(event, ['event']);

@@ -1,6 +1,6 @@
 import type { FieldReader } from './FieldReader';
 
-const DEFAULT_PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 60;
 const MAX_PAGE_SIZE = 100;
 
 export function createEmptyResponse(): Response {

@@ -30,8 +30,10 @@ export function serializePhoto(photo: PhotoRecord, caller: MembershipRecord, now
     const result = photo.task.ranking.find((ranked) => ranked.photo === photo);
     // Stable for half an hour, like the real URLs, and valid for 30 to 60 minutes.
     const urlsExpireAt = now - (now % (HOUR_MS / 2)) + HOUR_MS;
-    const buildUrl = (variant: string) =>
-        `/media/${photo.id}?variant=${variant}&membershipId=${caller.id}&expiresAt=${urlsExpireAt}`;
+    function buildUrl(variant: string): string {
+        return `/media/${photo.id}?variant=${variant}&membershipId=${caller.id}&expiresAt=${urlsExpireAt}`;
+    }
+
     return {
         id: photo.id,
         eventId: photo.task.event.id,
@@ -83,7 +85,8 @@ export function serializeEvent(caller: MembershipRecord, now: number): Schemas['
     const { event } = caller;
     const status = getEventStatus(event, now);
     const visiblePhotos = status === 'purged' ? [] : getVisiblePhotos(caller);
-    const coverPhoto = visiblePhotos.find(isWinner) ?? visiblePhotos[0];
+    const winners = event.tasks.flatMap((task) => task.ranking[0]?.photo ?? []);
+    const coverPhoto = winners.find((photo) => visiblePhotos.includes(photo)) ?? visiblePhotos[0];
     return {
         id: event.id,
         name: event.name,

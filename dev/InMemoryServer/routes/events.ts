@@ -6,6 +6,7 @@ import {
     requireEvent,
     requireHost,
     requireMembership,
+    requireUnpurged,
     requireUser,
     type Routes,
 } from '../access';
@@ -32,7 +33,7 @@ function createEvent(context: RequestContext): Response {
     const host = requireUser(context);
     const id = body.hasValue('id') ? body.readUuid('id') : store.createId();
     let event = store.events.find((candidate) => candidate.id === id);
-    if (event && event.host !== host) throw new HttpError('event_id_conflict');
+    if (event && (event.host !== host || event.isDeleted)) throw new HttpError('event_id_conflict');
     if (!event) {
         const name = body.readText('name', 1, MAX_NAME_LENGTH);
         const times = { startsAt: body.readInstant('startsAt'), endsAt: body.readInstant('endsAt') };
@@ -54,8 +55,8 @@ function joinEvent(context: RequestContext): Response {
     const { store, body } = context;
     const user = requireUser(context);
     const joinCode = body.readText('code').replace(/^.*\/join\/|[\s-]/g, '');
-    const event = store.events.find((candidate) => candidate.joinCode === joinCode.toUpperCase());
-    if (!event || event.isDeleted || getEventStatus(event, store.now) === 'purged') {
+    const event = store.existingEvents.find((candidate) => candidate.joinCode === joinCode.toUpperCase());
+    if (!event || getEventStatus(event, store.now) === 'purged') {
         throw new HttpError('event_not_found');
     }
     if (event.memberships.some((membership) => membership.user === user && membership.isRemoved)) {
@@ -96,6 +97,7 @@ function resetJoinCode(context: RequestContext): Response {
     const { store } = context;
     const { event, caller } = requireEvent(context);
     requireHost(caller);
+    requireUnpurged(event, store.now);
     event.joinCode = store.createJoinCode();
     store.publishChanges(event, ['event']);
     return Response.json(serializeEvent(caller, store.now));

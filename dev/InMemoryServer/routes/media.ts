@@ -1,16 +1,15 @@
-import { type RequestContext, requireEvent, requireUnpurged, type Routes } from '../access';
+import { getActiveMemberships, type RequestContext, requireEvent, requireUnpurged, type Routes } from '../access';
 import { createZip } from '../createZip';
 import { HttpError } from '../errors';
 import { selectPhotos } from './photos';
 
 /** Serves the uploaded bytes for every variant. The URL is not signed, but it expires and needs a membership. */
 function getMedia({ store, resourceId, searchParams }: RequestContext): Response {
-    const viewer = store.events
-        .flatMap((event) => event.memberships)
+    const viewer = store.existingEvents
+        .flatMap(getActiveMemberships)
         .find(({ id }) => id === searchParams.get('membershipId'));
     if (store.now >= Number(searchParams.get('expiresAt'))) throw new HttpError('link_expired');
-    if (viewer?.event.isDeleted) throw new HttpError('event_deleted');
-    if (!viewer || viewer.isRemoved) throw new HttpError('access_denied');
+    if (!viewer) throw new HttpError('access_denied');
     requireUnpurged(viewer.event, store.now);
     const photo = viewer.event.photos.find(({ id }) => id === resourceId);
     if (!photo || photo.isRemoved) throw new HttpError('photo_not_found');

@@ -54,7 +54,7 @@ async function uploadPhoto(context: RequestContext): Promise<Response> {
 
     const replayedPhoto = store.events.flatMap((event) => event.photos).find((photo) => photo.uploadId === uploadId);
     if (replayedPhoto) {
-        if (replayedPhoto.author.user !== caller.user) throw new HttpError('upload_id_conflict');
+        if (replayedPhoto.author !== caller || replayedPhoto.task !== task) throw new HttpError('upload_id_conflict');
         return Response.json(serializePhoto(replayedPhoto, caller, now));
     }
 

@@ -19,13 +19,15 @@ function ratePhoto(context: RequestContext): Response {
     const { store, body } = context;
     const { photo, caller } = requirePhoto(context);
     const stars = body.readInteger('stars', 1, 5);
-    if (photo.author === caller) throw new HttpError('own_photo');
     if (store.now >= caller.event.endsAt) throw new HttpError('ratings_locked');
+    if (photo.author === caller) throw new HttpError('own_photo');
+    if (!isVisibleTo(photo, caller)) throw new HttpError('photo_not_found');
     photo.starsByRater.set(caller, stars);
     store.publishChanges(caller.event, ['ratings']);
     return Response.json(serializePhoto(photo, caller, store.now));
 }
 
+/** The real server shuffles each batch. Here it is least rated first, then oldest first, so that tests are stable. */
 function getRatingQueue(context: RequestContext): Response {
     const { now } = context.store;
     const { event, caller } = requireEvent(context);

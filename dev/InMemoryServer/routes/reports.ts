@@ -41,7 +41,7 @@ function listReportedPhotos(context: RequestContext): Response {
         .filter(({ reasons }) => reasons.length > 0)
         .map(({ photo, reasons }) => ({
             photo: serializePhoto(photo, caller, now),
-            reasons: [...new Set(reasons)],
+            reasons: REPORT_REASONS.filter((reason) => reasons.includes(reason)),
             reportCount: reasons.length,
         }));
     return Response.json({ items });

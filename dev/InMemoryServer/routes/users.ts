@@ -55,7 +55,8 @@ function deleteUser(context: RequestContext): Response {
 }
 
 function listTemplates(context: RequestContext): Response {
-    const locale = readLocale(context.query, requireUser(context).locale);
+    requireUser(context);
+    const locale = readLocale(context.query, 'en');
     return Response.json({ items: TEMPLATES.filter((template) => template.locale === locale) });
 }
 
