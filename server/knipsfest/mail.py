@@ -5,6 +5,7 @@ import smtplib
 import ssl
 from typing import Literal, Protocol, Self
 
+from flask import current_app
 from flask_mail import Connection, Mail, Message
 from pydantic import SecretStr, model_validator
 from pydantic_settings import BaseSettings
@@ -51,7 +52,7 @@ class SmtpMailSender:
             recipients=[self._settings.mail_recipient],
         )
         try:
-            with _VerifiedConnection(self._settings) as connection:
+            with _VerifiedConnection(Mail(current_app), self._settings) as connection:
                 connection.send(message)
         except OSError as error:
             raise MailError(f"cannot send mail through {self._settings.mail_server}: {error}") from error
@@ -71,8 +72,8 @@ def create_mail_sender(settings: MailSettings) -> MailSender:
 class _VerifiedConnection(Connection):
     """Flask-Mail's own connection has no timeout and accepts any TLS certificate."""
 
-    def __init__(self, settings: MailSettings) -> None:
-        super().__init__(Mail())
+    def __init__(self, mail: Mail, settings: MailSettings) -> None:
+        super().__init__(mail)
         self._settings = settings
 
     def configure_host(self) -> smtplib.SMTP:

@@ -5,7 +5,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 from uuid import UUID
 
-from zipstream import ZipStream
+from zipstream import ZipStream  # type: ignore[import-untyped]  # zipstream-ng has no type information.
 
 from knipsfest.access import Member, require_member
 from knipsfest.archives.names import UniquePaths, sanitize_name

@@ -30,8 +30,8 @@ _TRANSPOSITIONS_BY_ORIENTATION = {
     8: Image.Transpose.ROTATE_90,
 }
 
-# The thread count also bounds the number of decoded images that a worker holds in memory.
-_thread_pool = NativeThreadPool(thread_count=2)
+# One image at a time per worker: decoding a progressive JPEG of 50 megapixels takes up to 400 MB.
+_thread_pool = NativeThreadPool(thread_count=1)
 
 
 class UnsupportedImageError(ValueError):

@@ -225,7 +225,9 @@ nav a[aria-current] {
 
 .stores {
     display: flex;
+    flex-wrap: wrap;
     gap: 12px;
+    white-space: nowrap;
 }
 
 .assurance {
