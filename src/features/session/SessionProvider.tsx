@@ -49,6 +49,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
             await Promise.all([
                 services.tokenStorage.deleteToken(),
                 services.imageCache.clear(),
+                services.localNotifications.replaceScheduled([]),
                 services.photoFiles.clearDownloads(),
             ]);
         }

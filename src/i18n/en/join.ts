@@ -1,1 +1,28 @@
-export const join = {};
+export const join = {
+    title: 'Join event',
+    heading: 'Enter the event code',
+    description: 'You’ll find it on the invitation or on your table.',
+    codeLabel: 'Event code',
+    submit: 'Join',
+    or: 'or',
+    scanQr: 'Scan QR',
+    scanQrDescription: 'Point your camera at the code',
+    offlineReason: 'Joining needs a connection. Try again once you have a signal.',
+    notFoundAdvice: 'Check the code, or ask the host for the current one.',
+    impossibleCharacters: 'Codes never contain %{characters}. They use A to Z and 2 to 9, without O and I.',
+    quotedCharacter: '“%{character}”',
+    noCodeInText: 'There’s no event code in that text. A code has 6 letters and digits.',
+    scanner: {
+        instruction: 'Point your camera at the QR code on the invitation or on your table.',
+        foreignCode: 'That QR code isn’t a Knipsfest invitation.',
+        enterCode: 'Type the code instead',
+        requestTitle: 'Scan with your camera',
+        requestDescription: 'Knipsfest needs the camera to read the QR code. Scanning saves no picture.',
+        allowCamera: 'Allow camera',
+        deniedTitle: 'The camera is off',
+        deniedDescription:
+            'Knipsfest needs the camera to read the QR code. Turn on Camera in the settings, or type the code.',
+        unavailableTitle: 'The camera didn’t start',
+        unavailableDescription: 'Another app may be using it. Try again, or type the code.',
+    },
+};
