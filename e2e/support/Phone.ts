@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 
 import type { PermissionName, SystemAction } from '../../dev/preview/previewDevice';
 import type { LocalNotification, NotificationTarget, PermissionStatus } from '../../src/services/ports';
@@ -6,11 +6,11 @@ import { createJpeg, toDataUrl } from './images';
 
 /** One simulated phone: a browser context that runs the preview. */
 export class Phone {
-    private isOffline = false;
-
     constructor(
         readonly page: Page,
+        private readonly devTools: CDPSession,
         private readonly appUrl: URL,
+        private readonly apiBaseUrl: string,
     ) {}
 
     /** Launches the app again, from `link` if given. The token, stored values and queued files survive. */
@@ -19,18 +19,18 @@ export class Phone {
         if (link !== undefined) {
             url.searchParams.set('link', link);
         }
-        if (this.isOffline) {
-            await this.loadOffline(url);
-        } else {
-            await this.page.goto(url.href);
-        }
+        await this.page.goto(url.href);
         await this.page.waitForFunction(() => window.previewDevice !== undefined);
     }
 
-    /** Switches airplane mode. */
+    /** Switches airplane mode. Unlike Playwright's own offline mode, it lets the installed app load and restart. */
     async setOffline(isOffline: boolean): Promise<void> {
-        this.isOffline = isOffline;
-        await this.page.context().setOffline(isOffline);
+        const conditions = { offline: isOffline, latency: 0, downloadThroughput: -1, uploadThroughput: -1 };
+        const urlPattern = `*://${new URL(this.apiBaseUrl).host}/*`;
+        await this.devTools.send('Network.emulateNetworkConditionsByRule', {
+            matchedNetworkConditions: isOffline ? [{ ...conditions, urlPattern }] : [],
+        });
+        await this.devTools.send('Network.overrideNetworkState', conditions);
     }
 
     /** Presses `trigger` and picks `image` in the photo picker that opens. */
@@ -88,12 +88,5 @@ export class Phone {
         await this.page.mouse.down();
         await this.page.mouse.move(endX, height / 2, { steps: 8 });
         await this.page.mouse.up();
-    }
-
-    // A phone has the app installed, so the preview's own files must load while the browser is offline.
-    private async loadOffline(url: URL): Promise<void> {
-        await this.page.route(`${url.origin}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
-        await this.page.goto(url.href, { waitUntil: 'networkidle' });
-        await this.page.unroute(`${url.origin}/**`);
     }
 }

@@ -6,6 +6,9 @@ import { Phone } from './Phone';
 
 const LANGUAGE_TAGS: Record<Locale, string> = { en: 'en-GB', de: 'de-DE' };
 
+/** Chromium logs these for every refused or offline request, which tests cause on purpose. */
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
 export interface PhoneOptions {
     /** Without a token the app opens at Welcome. */
     token?: string;
@@ -51,12 +54,19 @@ export class PhoneLauncher {
 
         const page = await context.newPage();
         page.on('pageerror', (error) => this.pageErrors.push(error.stack ?? error.message));
+        // React logs the errors that an error boundary catches.
+        page.on('console', (message) => {
+            if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {
+                this.pageErrors.push(message.text());
+            }
+        });
         page.on('request', (request) => this.recordUrl(request.url()));
         page.on('websocket', (socket) => this.recordUrl(socket.url()));
         const devTools = await context.newCDPSession(page);
+        await devTools.send('Network.enable');
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
-        const phone = new Phone(page, this.appUrl);
+        const phone = new Phone(page, devTools, this.appUrl, this.apiBaseUrl);
         await phone.restart({ link });
         return phone;
     }

@@ -41,7 +41,7 @@ export const test = base.extend<TestFixtures, WorkerOptions & { server: TestServ
         await use((options) => launcher.launchPhone({ ...defaults, ...options }));
 
         await launcher.closePhones();
-        expect(launcher.pageErrors, 'uncaught errors in the app').toEqual([]);
+        expect(launcher.pageErrors, 'errors in the app').toEqual([]);
         expect(launcher.thirdPartyUrls, 'requests to hosts other than the API').toEqual([]);
     },
 });
