@@ -53,7 +53,7 @@ class Region:
     x: Array
     y: Array
 
-    def paint(self, color: Array, opacity: Array) -> None:
+    def blend_color(self, color: Array, opacity: Array) -> None:
         self.pixels += (color - self.pixels) * opacity
 
     def add_light(self, light: Array) -> None:

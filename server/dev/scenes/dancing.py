@@ -111,7 +111,7 @@ def paint_mirror_ball(canvas: Canvas, center: Point, radius: float, colors: list
     for color, (x, y) in zip(colors, [(-0.6, -0.2), (0.1, 0.8), (0.65, -0.3)], strict=True):
         spot = compute_falloff(region.x - x, 0.5) * compute_falloff(region.y - y, 0.55)
         reflection = reflection + (color + 0.12) * spot * (0.15 + 2 * tile_value**3)
-    region.paint(reflection * joints * (0.45 + 0.55 * depth), compute_coverage(distance - 1, 0.012))
+    region.blend_color(reflection * joints * (0.45 + 0.55 * depth), compute_coverage(distance - 1, 0.012))
 
 
 def draw_mirror_ball(canvas: Canvas) -> None:

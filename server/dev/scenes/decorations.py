@@ -56,7 +56,7 @@ def paint_bulb(canvas: Canvas, hook: Point, radius: float) -> None:
     distance = np.sqrt(x**2 + y**2)
     filament = compute_falloff(x - 0.17 * np.sin(y * 17), 0.07) * compute_coverage(abs(y + 0.05) - 0.45, 0.2)
     glass = 0.35 + 3 * compute_falloff(distance, 0.58) + 0.6 * compute_falloff(distance - 0.97, 0.09)
-    region.paint(AMBER * glass + WARM_WHITE * filament * 7, coverage * 0.85)
+    region.blend_color(AMBER * glass + WARM_WHITE * filament * 7, coverage * 0.85)
     socket = create_limb(
         [hook, (hook[0], hook[1] + radius * 0.5), (hook[0], hook[1] + radius)],
         [radius * share for share in (0.14, 0.4, 0.44)],
@@ -85,7 +85,7 @@ def paint_paper_lantern(canvas: Canvas, hook: Point, radius: float, color: Array
     ribs = 1 - max(0.34 - softness * 2, 0) * np.cos(latitude * 17) ** 10
     light = color * (0.2 + 0.9 * depth**2) + (color + WARM_WHITE) * compute_falloff(distance, 0.42) * 0.7
     opening = compute_coverage(np.sqrt((region.x / 0.3) ** 2 + ((region.y - 0.82) / 0.07) ** 2) - 1, 0.3 + softness * 9)
-    region.paint(light * ribs + WARM_WHITE * opening * 1.5, compute_coverage(distance - 1, softness))
+    region.blend_color(light * ribs + WARM_WHITE * opening * 1.5, compute_coverage(distance - 1, softness))
 
 
 def draw_paper_lanterns(canvas: Canvas) -> None:
@@ -117,7 +117,7 @@ def paint_balloon(canvas: Canvas, center: Point, radius: float, angle: float, co
     )
     surface = color * (0.3 + 0.75 * diffuse + 0.4 * transmitted) + WHITE * (gloss + 0.2 * (1 - depth) ** 3)
     region.pixels *= 1 - 0.14 * compute_coverage(distance - 1.02, 0.25)
-    region.paint(surface, compute_coverage(distance - 1, softness) * 0.96)
+    region.blend_color(surface, compute_coverage(distance - 1, softness) * 0.96)
 
 
 def draw_balloons(canvas: Canvas) -> None:
@@ -157,7 +157,7 @@ def paint_soap_bubble(canvas: Canvas, center: Point, radius: float, softness: fl
         0.88 - abs(region.x * 0.6 + region.y * 0.8) / (distance + 0.001), 0.2
     )
     reflectance = 0.05 + 0.6 * np.minimum(distance, 1) ** 7 + 0.5 * arcs
-    region.paint(film * 1.25 + 0.1, reflectance * compute_coverage(distance - 1, softness))
+    region.blend_color(film * 1.25 + 0.1, reflectance * compute_coverage(distance - 1, softness))
     add_glint(canvas, (center[0] - radius * 0.45, center[1] - radius * 0.58), radius * 0.6, WARM_WHITE * 4)
 
 

@@ -65,7 +65,7 @@ def paint_sky_lantern(canvas: Canvas, center: Point, radius: float, blur: float)
     paper = parse_color("#c9481c") * 0.6 + parse_color("#ffae45") * heat * 1.9 * seams
     opening = compute_coverage(np.sqrt((x / 0.46) ** 2 + ((y - 0.87) / 0.12) ** 2) - 1, 0.5)
     add_glow(canvas, center, radius * 1.7, AMBER * 0.09)
-    region.paint((paper + WARM_WHITE * opening * 2) * canvas.pick_number(0.6, 1.1), coverage)
+    region.blend_color((paper + WARM_WHITE * opening * 2) * canvas.pick_number(0.6, 1.1), coverage)
 
 
 def draw_sky_lanterns(canvas: Canvas) -> None:

@@ -20,7 +20,7 @@ def paint_clouds(canvas: Canvas, lit_color: Array, shaded_color: Array, center_y
     density_below = np.concatenate([density[offset:], density[: -offset - 1 : -1]])
     lighting = compute_coverage(density_below - density, 2.4)
     opacity = compute_coverage(0.45 - density, 2.2) * compute_falloff(canvas.y - center_y, spread) * 0.85
-    canvas.paint(shaded_color + (lit_color - shaded_color) * lighting, opacity)
+    canvas.blend_color(shaded_color + (lit_color - shaded_color) * lighting, opacity)
 
 
 def paint_hills(canvas: Canvas, base_y: float, height: float, color: Array, roughness: float = 0.45) -> None:
@@ -29,7 +29,7 @@ def paint_hills(canvas: Canvas, base_y: float, height: float, color: Array, roug
         phase = canvas.pick_number(0, 7)
         ridge -= height * roughness**octave * np.sin(canvas.x * 3.7 * 2.1**octave + phase)
     region = canvas.get_region(canvas.left, float(ridge.min()) - 0.01, canvas.right, canvas.bottom)
-    region.paint(color, compute_coverage(ridge - region.y, 0.004))
+    region.blend_color(color, compute_coverage(ridge - region.y, 0.004))
 
 
 def paint_foliage(canvas: Canvas, color: Array, blur: float) -> None:

@@ -74,7 +74,7 @@ def rasterize_shape(canvas: Canvas, shape: Shape, blur: float = 0) -> tuple[Regi
 
 def paint_shape(canvas: Canvas, shape: Shape, color: Array, blur: float = 0, opacity: float = 1) -> None:
     region, coverage = rasterize_shape(canvas, shape, blur)
-    region.paint(color, coverage * opacity)
+    region.blend_color(color, coverage * opacity)
 
 
 def paint_backlit_shape(canvas: Canvas, shape: Shape, color: Array, rim_color: Array, blur: float = 0) -> None:
@@ -85,4 +85,4 @@ def paint_backlit_shape(canvas: Canvas, shape: Shape, color: Array, rim_color: A
     rim_width = (0.003 + blur) * canvas.pixels_per_unit
     lowered = Image.fromarray((coverage * 255).astype(np.uint8)).rotate(0, translate=(0, round(rim_width)))
     interior = np.asarray(lowered.filter(ImageFilter.GaussianBlur(rim_width)), dtype=np.float32) / 255
-    region.paint(color + rim_color * (1 - interior) ** 2, coverage)
+    region.blend_color(color + rim_color * (1 - interior) ** 2, coverage)

@@ -37,10 +37,10 @@ def paint_cylinder(
         gloss = compute_falloff(below_rim - 0.007, 0.005) * compute_falloff(x + 0.3, 0.5) * 0.3
         side += (icing * lighting * 1.3 + gloss - side) * compute_coverage(below_icing, 0.003)
     outside = np.maximum(abs(region.x) - radius, np.maximum(below_rim - height, top_y - region.y))
-    region.paint(side * WARM_WHITE**0.4, compute_coverage(outside, 0.003))
+    region.blend_color(side * WARM_WHITE**0.4, compute_coverage(outside, 0.003))
     top_distance = np.sqrt((region.x / radius) ** 2 + ((region.y - top_y) / (radius * ELLIPSE_RATIO)) ** 2)
     top_color = (color if icing is None else icing + 0.05) * WARM_WHITE**0.6 * (1.25 - 0.55 * top_distance**2)
-    region.paint(top_color, compute_coverage(top_distance - 1, 0.025))
+    region.blend_color(top_color, compute_coverage(top_distance - 1, 0.025))
 
 
 def paint_bead(canvas: Canvas, center: Point, radius: float, color: Array) -> None:
@@ -49,7 +49,7 @@ def paint_bead(canvas: Canvas, center: Point, radius: float, color: Array) -> No
     gloss = compute_falloff(region.x + 0.3, 0.2) * compute_falloff(region.y + 0.5, 0.16)
     shading = 0.15 + compute_falloff(region.x + 0.25, 0.85) * compute_falloff(region.y + 0.45, 0.85)
     region.pixels *= 1 - 0.4 * compute_falloff(region.x, 0.9) * compute_falloff(region.y - 0.8, 0.4)
-    region.paint(color * shading + WARM_WHITE * gloss, compute_coverage(distance - 1, 0.002 / radius))
+    region.blend_color(color * shading + WARM_WHITE * gloss, compute_coverage(distance - 1, 0.002 / radius))
 
 
 def paint_candle(canvas: Canvas, base: Point, height: float, color: Array) -> None:
@@ -59,7 +59,7 @@ def paint_candle(canvas: Canvas, base: Point, height: float, color: Array) -> No
     x = (region.x - base_x) / radius
     stripes = compute_coverage(np.sin(region.y * 210 + x * 1.6), 0.7)
     wax = (color + (WARM_WHITE - color) * stripes) * (0.3 + 0.45 * compute_falloff(x + 0.3, 0.8))
-    region.paint(wax + AMBER * compute_falloff(region.y - top_y, 0.025), compute_coverage(abs(x) - 1, 0.25))
+    region.blend_color(wax + AMBER * compute_falloff(region.y - top_y, 0.025), compute_coverage(abs(x) - 1, 0.25))
 
     flame_center = (base_x, top_y - 0.036)
     add_glow(canvas, flame_center, 0.055, AMBER * 0.2)
@@ -121,7 +121,7 @@ def paint_flute(canvas: Canvas, rim_center: Point, bowl_height: float, angle: fl
     lens = (
         0.16 + 0.9 * compute_falloff(across - 0.25, 0.45) * (0.45 + bowl_y) + 0.5 * compute_falloff(across + 0.8, 0.1)
     )
-    region.paint(drink * lens, liquid * 0.86)
+    region.blend_color(drink * lens, liquid * 0.86)
     foam = compute_falloff(below_surface, 0.018) * 0.8
     edges = compute_falloff(abs(x) - half_width + 0.004, 0.005) * 0.7
     rim = compute_falloff(abs(y) - 0.03 * curve + 0.003, 0.004) * 0.9

@@ -28,14 +28,16 @@ def paint_blossom(canvas: Canvas, center: Point, radius: float, color: Array, so
         shadow_color = color**2 * 0.5
         lit_color = (color + 0.1 * openness) * (1 - 0.16 * math.sin(direction + 0.7))
         petal.pixels *= 1 - (1 - shadow_color) * (0.5 * compute_coverage(distance - 1.04, 0.5))
-        petal.paint(shadow_color + (lit_color - shadow_color) * edge**1.5, compute_coverage(distance - 1, softness))
+        petal.blend_color(
+            shadow_color + (lit_color - shadow_color) * edge**1.5, compute_coverage(distance - 1, softness)
+        )
 
 
 def paint_leaf(canvas: Canvas, center: Point, length: float, angle: float, softness: float) -> None:
     leaf = canvas.get_local_region(center, length, extent=1.1, angle=angle)
     veins = compute_falloff(leaf.y, 0.018) * 0.5 + 0.05 * np.sin((leaf.x - abs(leaf.y)) * 24)
     shading = 0.6 + 0.3 * leaf.x + 0.18 * np.tanh(leaf.y * 25) + veins
-    leaf.paint(
+    leaf.blend_color(
         canvas.pick_item(LEAF_COLORS) * shading, compute_coverage(abs(leaf.y) - 0.42 * (1 - leaf.x**2), softness)
     )
 
@@ -76,7 +78,7 @@ def paint_ring(canvas: Canvas, center: Point, radius: float, flatness: float, an
     window = compute_falloff(normal_y + 0.5 + 0.3 * normal_x, 0.2) + 0.6 * compute_falloff(normal_x - 0.65, 0.13)
     surroundings = 0.1 + 0.55 * compute_falloff(normal_y - 0.65, 0.3) + 0.4 * compute_falloff(normal_y + 0.3, 0.5)
     shading = (surroundings + 1.6 * window) * (1 - 0.6 * np.minimum(offset**4, 1))
-    region.paint(gold * shading + 0.5 * window**3, compute_coverage(abs(offset) - 1, 0.1))
+    region.blend_color(gold * shading + 0.5 * window**3, compute_coverage(abs(offset) - 1, 0.1))
 
 
 def draw_rings(canvas: Canvas) -> None:

@@ -23,7 +23,7 @@ NOW = datetime(2027, 7, 17, 19, 42, tzinfo=UTC)
 
 
 @pytest.fixture(scope="module")
-def context(create_database, tmp_path_factory):
+def seeded_context(create_database, tmp_path_factory):
     """A context on a database that is seeded once, with one tiny photo."""
     database_url = create_database()
     migrate_database(database_url)
@@ -45,20 +45,20 @@ def context(create_database, tmp_path_factory):
 
 
 @pytest.fixture
-def user_ids(context):
-    return {login.nickname: login.user_id for login in list_logins(context)}
+def user_ids(seeded_context):
+    return {login.nickname: login.user_id for login in list_logins(seeded_context)}
 
 
-def get_events_by_name(context, user_id):
-    return {event.name: event for event in list_events(context, user_id, PageQuery()).items}
+def get_events_by_name(seeded_context, user_id):
+    return {event.name: event for event in list_events(seeded_context, user_id, PageQuery()).items}
 
 
 @pytest.fixture
-def events(context, user_ids):
-    return get_events_by_name(context, user_ids["Jil"])
+def guest_events(seeded_context, user_ids):
+    return get_events_by_name(seeded_context, user_ids["Jil"])
 
 
-def test_guest_login_has_an_event_in_each_status(events):
+def test_guest_login_has_an_event_in_each_status(guest_events):
     assert {name: (event.status, event.role) for name, event in events.items()} == {
         "Mia turns 30": ("upcoming", "host"),
         "Lena & Jonas": ("live", "guest"),
@@ -68,26 +68,26 @@ def test_guest_login_has_an_event_in_each_status(events):
     }
 
 
-def test_host_login_hosts_the_wedding(context, user_ids):
-    assert get_events_by_name(context, user_ids["Lena"])["Lena & Jonas"].role == "host"
+def test_host_login_hosts_the_wedding(seeded_context, user_ids):
+    assert get_events_by_name(seeded_context, user_ids["Lena"])["Lena & Jonas"].role == "host"
 
 
-def test_wedding_has_tasks_in_every_state(events):
-    assert {task.state for task in events["Lena & Jonas"].tasks} == {"upcoming", "open", "closed"}
+def test_wedding_has_tasks_in_every_state(guest_events):
+    assert {task.state for task in guest_events["Lena & Jonas"].tasks} == {"upcoming", "open", "closed"}
 
 
-def test_guest_login_has_wedding_photos_left_to_rate(context, user_ids, events):
-    queue = get_rating_queue(context, user_ids["Jil"], events["Lena & Jonas"].id, [])
+def test_guest_login_has_wedding_photos_left_to_rate(seeded_context, user_ids, guest_events):
+    queue = get_rating_queue(seeded_context, user_ids["Jil"], guest_events["Lena & Jonas"].id, [])
 
     assert queue.total_count >= 5
 
 
-def test_one_event_expires_within_a_week(events):
-    assert NOW < events["Opa's 80th"].purge_at < NOW + timedelta(days=7)
+def test_one_event_expires_within_a_week(guest_events):
+    assert NOW < guest_events["Opa's 80th"].purge_at < NOW + timedelta(days=7)
 
 
-def test_summer_party_has_a_win_of_the_guest_login_and_a_task_without_a_winner(context, user_ids, events):
-    results = get_winners(context, user_ids["Jil"], events["Summer party"].id).items
+def test_summer_party_has_a_win_of_the_guest_login_and_a_task_without_a_winner(seeded_context, user_ids, guest_events):
+    results = get_winners(seeded_context, user_ids["Jil"], guest_events["Summer party"].id).items
 
     assert [result.photo and result.photo.author_name for result in results] == ["Jil", "Marie", "Emre", "Marie", None]
 
