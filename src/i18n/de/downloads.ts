@@ -1,3 +1,40 @@
 import type { Messages } from '../en';
 
-export const downloads: Messages['downloads'] = {};
+export const downloads: Messages['downloads'] = {
+    title: 'Alle herunterladen',
+    heading: 'Erinnerungen sichern',
+    deletionDate: 'Die Fotos werden am %{date} gelöscht. Was du speicherst, bleibt dir.',
+    selectionLabel: 'Welche Fotos?',
+    selections: { all: 'Alle Fotos', winners: 'Nur Gewinnerfotos', own: 'Nur meine Fotos' },
+    winnersPending: 'Nach dem Event',
+    saveToPhone: 'Aufs Handy speichern',
+    downloadArchive: 'Als ZIP herunterladen',
+    archiveHint: 'Die ZIP-Datei hat einen Ordner pro Aufgabe. Ideal für den Computer oder deine Cloud.',
+    offline: 'Du bist offline. Zum Herunterladen brauchst du eine Verbindung.',
+    emptyTitle: 'Noch keine Fotos',
+    emptyDescription: 'Sobald Gäste Fotos senden, kannst du hier alle speichern.',
+    savingTitle: 'Fotos werden gespeichert',
+    savedOfTotal: '%{savedCount} von %{totalCount} gespeichert',
+    keepOpen:
+        'Lass Knipsfest geöffnet. Wenn du abbrichst, kannst du später weitermachen – nichts landet doppelt auf dem Handy.',
+    archiveTitle: 'ZIP wird geladen',
+    archiveProgress: 'Bisher %{megabytes} MB',
+    archiveKeepOpen: 'Lass Knipsfest geöffnet. Danach wählst du, wohin die Datei soll.',
+    archiveFailed: 'Die ZIP-Datei konnte nicht geladen werden. Prüfe deinen Empfang und versuch es noch einmal.',
+    diskFull: 'Dein Handy ist voll. Schaff etwas Platz und versuch es noch einmal.',
+    cancelledTitle: 'Angehalten',
+    cancelledDescription: 'Mach weiter, wann du willst. Nichts wird doppelt gespeichert.',
+    resume: 'Weitermachen',
+    failedTitle: 'Ein paar Fotos fehlen',
+    failedDescription: 'Prüfe deinen Empfang und versuch es noch einmal. Gespeichert werden nur die fehlenden.',
+    doneTitle: 'Alles gespeichert',
+    doneDescription: { one: '1 Foto ist in deiner Mediathek.', other: '%{count} Fotos sind in deiner Mediathek.' },
+    alreadySavedTitle: 'Schon gespeichert',
+    alreadySavedDescription: 'Diese Fotos hast du schon gespeichert. Es ist keins dazugekommen.',
+    saveAgain: 'Noch einmal speichern',
+    permissionTitle: 'Speichern erlauben',
+    permissionDescription:
+        'Knipsfest braucht deine Erlaubnis, um Fotos in deine Mediathek zu legen. Was dort schon liegt, sieht die App nicht.',
+    expiryTitle: { one: 'Die Fotos werden in Kürze gelöscht', other: 'Die Fotos werden in %{count} Tagen gelöscht' },
+    expiryMessage: 'Lade herunter, was du behalten willst.',
+};

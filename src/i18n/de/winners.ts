@@ -1,3 +1,44 @@
 import type { Messages } from '../en';
 
-export const winners: Messages['winners'] = {};
+export const winners: Messages['winners'] = {
+    pendingTitle: 'Wer gewinnt, erfährst du am Ende des Events',
+    countdown: { label: 'Noch %{duration}', days: 'Tage', hours: 'Std.', minutes: 'Min.', seconds: 'Sek.' },
+    winner: 'Gewinnerfoto',
+    youWon: 'Du hast gewonnen',
+    winnerLabel: '%{task}: %{name} gewinnt mit %{average} Sternen, %{ratings}',
+    runnerUpLabel: 'Platz %{rank}: %{name} mit %{average} Sternen',
+    noWinner: 'Kein Gewinner',
+    noRatings: 'Kein Foto wurde rechtzeitig bewertet.',
+    noPhotos: 'Niemand hat ein Foto gesendet.',
+    removed: 'Das Gewinnerfoto wurde entfernt',
+    removedDescription: 'Das Ergebnis bleibt, niemand rückt nach.',
+    summary: 'Die Sieger stehen fest',
+    ownWinCount: { one: 'Du hast 1 Aufgabe gewonnen!', other: 'Du hast %{count} Aufgaben gewonnen!' },
+    replay: 'Nochmal',
+    replayLabel: 'Siegerehrung nochmal ansehen',
+    leaderboard: 'Bestenliste',
+    leaderboardRow: 'Platz %{rank}: %{name}, %{wins}',
+    ownName: '%{name} (du)',
+    winCount: { one: '1 Sieg', other: '%{count} Siege' },
+    rules: {
+        title: 'So wird entschieden',
+        averageTitle: 'Der beste Schnitt gewinnt',
+        average: 'In jeder Aufgabe holt das Foto mit den meisten Sternen im Schnitt die Krone.',
+        singleRatingTitle: 'Eine Stimme zählt etwas weniger',
+        singleRating:
+            'Ein Foto mit nur einer Bewertung wird einen halben Stern tiefer eingestuft. Eine 5 und eine 4 schlagen also eine einzelne 5.',
+        tieTitle: 'Bei Gleichstand',
+        tie: 'Es gewinnt das Foto mit mehr Bewertungen, danach das zuerst gesendete.',
+        secretTitle: 'Geheim bis zum Schluss',
+        secret: 'Niemand sieht den Schnitt vorher, auch die Gastgeber nicht. Ohne Bewertung kann ein Foto nicht gewinnen.',
+        confirm: 'Alles klar',
+    },
+    reveal: {
+        progress: 'Gewinner %{position} von %{total}',
+        teaser: 'Und gewonnen hat …',
+        showWinner: 'Gewinner zeigen',
+        next: 'Nächste Aufgabe',
+        finish: 'Alle Ergebnisse ansehen',
+        skip: 'Überspringen',
+    },
+};

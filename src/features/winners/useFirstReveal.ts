@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useAppNavigation } from '../../navigation/types';
+import { useServices } from '../../services/ServicesContext';
+
+/** Opens the reveal the first time that `isReady` holds for an event while its screen is in front. */
+export function useFirstReveal(eventId: string, isReady: boolean) {
+    const { keyValueStorage } = useServices();
+    const navigation = useAppNavigation();
+    const isFocused = useIsFocused();
+
+    useEffect(() => {
+        const storageKey = `revealShown:${eventId}`;
+        if (!isReady || !isFocused || keyValueStorage.get(storageKey) !== undefined) {
+            return;
+        }
+        try {
+            keyValueStorage.set(storageKey, 'true');
+        } catch {
+            // On a full disk the reveal would reopen every time it closes. "Replay" still opens it.
+            return;
+        }
+        navigation.navigate('Reveal', { eventId });
+    }, [eventId, isReady, isFocused, keyValueStorage, navigation]);
+}
