@@ -6,20 +6,20 @@ from knipsfest.tasks.schemas import TaskInput
 
 
 @pytest.fixture(params=["en", "de"])
-def templates(request, host):
+def localized_templates(request, host):
     return host.get(f"/templates?locale={request.param}").json["items"]
 
 
 @pytest.mark.parametrize("category", ["creative", "funny", "romantic"])
-def test_category_has_at_least_20_templates(templates, category):
-    assert Counter(template["category"] for template in templates)[category] >= 20
+def test_category_has_at_least_20_templates(localized_templates, category):
+    assert Counter(template["category"] for template in localized_templates)[category] >= 20
 
 
-def test_titles_are_unique(templates):
-    assert len({template["title"] for template in templates}) == len(templates)
+def test_titles_are_unique(localized_templates):
+    assert len({template["title"] for template in localized_templates}) == len(localized_templates)
 
 
-def test_every_template_is_a_valid_task_with_a_hint(templates):
-    task_inputs = [TaskInput(title=template["title"], hint=template["hint"]) for template in templates]
+def test_every_template_is_a_valid_task_with_a_hint(localized_templates):
+    task_inputs = [TaskInput(title=template["title"], hint=template["hint"]) for template in localized_templates]
 
     assert all(task_input.hint for task_input in task_inputs)

@@ -59,7 +59,7 @@ def guest_events(seeded_context, user_ids):
 
 
 def test_guest_login_has_an_event_in_each_status(guest_events):
-    assert {name: (event.status, event.role) for name, event in events.items()} == {
+    assert {name: (event.status, event.role) for name, event in guest_events.items()} == {
         "Mia turns 30": ("upcoming", "host"),
         "Lena & Jonas": ("live", "guest"),
         "Summer party": ("ended", "guest"),
