@@ -1,7 +1,7 @@
 import Crown from 'lucide-react-native/icons/crown';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Scale from 'lucide-react-native/icons/scale';
-import StarHalf from 'lucide-react-native/icons/star-half';
+import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +14,7 @@ import { colors } from '../../theme';
 
 const RULES = [
     { name: 'average', icon: Crown, color: colors.gold },
-    { name: 'singleRating', icon: StarHalf, color: colors.warning },
+    { name: 'singleRating', icon: Star, color: colors.warning },
     { name: 'tie', icon: Scale, color: colors.secondary },
     { name: 'secret', icon: EyeOff, color: colors.violet },
 ] as const;

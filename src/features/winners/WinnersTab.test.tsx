@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { InMemoryServer, renderApp } from '../../../dev/testing';
-import { advanceTime } from '../../../dev/testing/fakeTime';
+import { setUpFakeTime } from '../../../dev/testing/fakeTime';
+import { advanceAppTime } from '../../../dev/testing/tasks';
 import { pressButton } from '../../../dev/testing/userActions';
 import { HOUR_MS } from '../../utils/duration';
 import { TEASER_DURATION_MS } from './RevealSequence';
@@ -28,8 +29,7 @@ function createEvent(options = { status: 'ended' }) {
     return { server, user, event, addPhoto, openEvent };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+setUpFakeTime();
 
 describe('before the end', () => {
     test('says when winners are revealed', async () => {
@@ -57,7 +57,7 @@ describe('before the end', () => {
         fireEvent.press(await screen.findByRole('tab', { name: 'Winners' }));
         await screen.findByRole('timer');
 
-        await advanceTime(10_000);
+        await advanceAppTime(10_000);
 
         expect(await screen.findByText('And the winner is …')).toBeOnTheScreen();
     });
@@ -80,7 +80,7 @@ describe('the reveal', () => {
         await openEvent();
         await screen.findByText('And the winner is …');
 
-        await advanceTime(TEASER_DURATION_MS);
+        await advanceAppTime(TEASER_DURATION_MS);
 
         expect(screen.getByText('Marie')).toBeOnTheScreen();
     });
@@ -195,7 +195,7 @@ describe('the results', () => {
         const { server, openEvent } = createEvent({ status: 'ended', tasks: [{ title: 'Happy tears' }] });
         server.setMode({ type: 'refusing', status: 503 }, /winners/);
         await openEvent();
-        await advanceTime(30_000);
+        await advanceAppTime(30_000);
         server.setMode({ type: 'normal' });
 
         await pressButton('Retry');
@@ -208,7 +208,7 @@ describe('the results', () => {
         addPhoto(0, 'Marie', [5]);
         const { services, restart } = await openEvent();
         await pressButton('Skip');
-        await advanceTime(30_000);
+        await advanceAppTime(30_000);
         act(() => services.networkStatus.setConnected(false));
         await restart();
 
