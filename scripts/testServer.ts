@@ -60,7 +60,7 @@ export async function startTestServer({ seed = false }: { seed?: boolean } = {})
     child.stdout.on('data', (chunk) => (output += chunk));
     child.stderr.on('data', (chunk) => (output += chunk));
 
-    async function stop(): Promise<void> {
+    async function stopServer(): Promise<void> {
         if (isRunning(child)) {
             // The data is discarded, so there is nothing for a graceful shutdown to save.
             child.kill('SIGKILL');
@@ -73,8 +73,8 @@ export async function startTestServer({ seed = false }: { seed?: boolean } = {})
     const deadline = Date.now() + STARTUP_TIMEOUT_MS;
     if (!(await waitUntilHealthy(`${baseUrl}/health/database`, () => isRunning(child) && Date.now() < deadline))) {
         // Dropping the database fails too when PostgreSQL is unreachable; `output` already has that cause.
-        await stop().catch(() => undefined);
+        await stopServer().catch(() => undefined);
         throw new Error(`The test server did not start. TEST_DATABASE_URL selects PostgreSQL. Output:\n${output}`);
     }
-    return { baseUrl, stop };
+    return { baseUrl, stop: stopServer };
 }

@@ -17,6 +17,8 @@ export interface SystemAction {
 /** The simulated phone, as the frame's controls and the Playwright tests operate it. */
 export interface PreviewDevice {
     setPermission(name: PermissionName, status: PermissionStatus): void;
+    /** Until the next launch, prompts close without an answer and leave their permission undetermined. */
+    dismissPrompts(): void;
     /** `imageUrl` is a data or blob URL. */
     showToCamera(imageUrl: string): void;
     setDiskFull(isFull: boolean): void;

@@ -34,11 +34,11 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
     }
     await launchApp(services);
 
-    async function restart(): Promise<void> {
+    async function restartApp(): Promise<void> {
         services.photoFiles.simulateRestart();
         screen.unmount();
         await launchApp(services);
     }
 
-    return { server: services.server, services, restart };
+    return { server: services.server, services, restart: restartApp };
 }

@@ -55,6 +55,10 @@ export class Phone {
         return this.setPermission(name, 'denied');
     }
 
+    async dismissPrompts(): Promise<void> {
+        await this.page.evaluate(() => window.previewDevice.dismissPrompts());
+    }
+
     async setDiskFull(isFull: boolean): Promise<void> {
         await this.page.evaluate((value) => window.previewDevice.setDiskFull(value), isFull);
     }

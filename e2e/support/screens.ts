@@ -28,8 +28,13 @@ export async function expectAccessible(page: Page): Promise<void> {
 
 /** Writes build/screenshots/<locale>-<width>/<name>.png. A violation fails the test without ending it. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+    // A lazy image never loads while it is on a covered screen or outside the viewport.
     await page.waitForFunction(() =>
-        Array.from(document.images).every((image) => image.complete || image.getBoundingClientRect().top > innerHeight),
+        Array.from(document.images).every((image) => {
+            const { top, bottom, left, right } = image.getBoundingClientRect();
+            const isInViewport = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+            return image.complete || !image.checkVisibility() || !isInViewport;
+        }),
     );
     await page.waitForTimeout(SETTLE_DELAY_MS);
     const directory = path.join(BUILD_DIRECTORY, 'screenshots', `${screenshotLocale}-${screenshotWidth}`);

@@ -15,7 +15,7 @@ import { loadPhotoFiles } from './photoFiles';
 import { PreviewCameraView, showToCamera } from './PreviewCameraView';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewPager } from './PreviewPager';
-import { createKeyValueStorage, createPermission, setPermissionStatus, tokenStorage } from './storage';
+import { createKeyValueStorage, createPermission, dismissPrompts, setPermissionStatus, tokenStorage } from './storage';
 
 const networkStatus: NetworkStatus = {
     subscribe(listener) {
@@ -46,6 +46,7 @@ export async function createPreviewServices(): Promise<AppServices> {
 
     window.previewDevice = {
         showToCamera,
+        dismissPrompts,
         setPermission: setPermissionStatus,
         setDiskFull: (isFull) => (disk.isFull = isFull),
         openLink: (url) => links.openLink(url),

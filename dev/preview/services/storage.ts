@@ -41,12 +41,18 @@ export function setPermissionStatus(name: PermissionName, status: PermissionStat
     localStorage.setItem(`preview.permission.${name}`, status);
 }
 
-/** The simulated user accepts every prompt. */
+let arePromptsDismissed = false;
+
+export function dismissPrompts(): void {
+    arePromptsDismissed = true;
+}
+
+/** The simulated user accepts every prompt, until `dismissPrompts` is called. */
 export function createPermission(name: PermissionName): Permission {
     return {
         getStatus: async () => getPermissionStatus(name),
         async request() {
-            if (getPermissionStatus(name) === 'undetermined') {
+            if (getPermissionStatus(name) === 'undetermined' && !arePromptsDismissed) {
                 setPermissionStatus(name, 'granted');
             }
             return getPermissionStatus(name);
