@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 
 export interface CaptureLayoutProps {
     picture: ReactNode;
@@ -29,7 +29,6 @@ const styles = StyleSheet.create({
         flexShrink: 1,
         alignSelf: 'center',
         borderRadius: radii.lg,
-        backgroundColor: colors.insetSurface,
         overflow: 'hidden',
     },
     controls: {

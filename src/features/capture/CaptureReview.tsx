@@ -47,7 +47,8 @@ export function CaptureReview({ task, uri, onRetake, onQueued }: CaptureReviewPr
             source={{ uri }}
             contentFit='contain'
             cachePolicy='none'
-            alt={t('tasks.camera.review')}
+            accessible
+            accessibilityLabel={t('tasks.camera.review')}
             style={StyleSheet.absoluteFill}
         />
     );

@@ -15,9 +15,12 @@ import { colors, radii, spacing } from '../../theme';
 import { PhotoImage } from '../photos/PhotoImage';
 import { PhotoCardAction } from './PhotoCardAction';
 
+export const OWN_PHOTO_ASPECT_RATIO = 1.15;
+
 export interface OwnPhotoCardProps {
     photo: Photo;
-    accent: string;
+    /** Makes the card glow. A winning photo always glows gold. */
+    accent: string | undefined;
     isEditable: boolean;
     onReplace(): void;
     onDelete(): void;
@@ -77,7 +80,7 @@ const styles = StyleSheet.create({
     card: { padding: 0 },
     // Clipped here, because clipping the card would also cut off its glow.
     content: { borderRadius: radii.lg - 1, overflow: 'hidden' },
-    image: { aspectRatio: 1.15 },
+    image: { aspectRatio: OWN_PHOTO_ASPECT_RATIO },
     chips: {
         position: 'absolute',
         top: spacing.md,

@@ -12,6 +12,7 @@ import { StateMessage } from '../../components/molecules/StateMessage';
 import { useTranslation } from '../../i18n/useTranslation';
 import { colors, spacing } from '../../theme';
 import { TaskPhotoGrid } from '../photos/TaskPhotoGrid';
+import { DiscardUploadSheet } from '../uploads/DiscardUploadSheet';
 import { useTaskUploadEntry } from '../uploads/UploadQueueProvider';
 import { DeletePhotoSheet } from './DeletePhotoSheet';
 import { OwnPhotoCard } from './OwnPhotoCard';
@@ -36,6 +37,7 @@ export function TaskDetail({ event, task }: TaskDetailProps) {
     const { choosePhoto, isChoosing, libraryPermissionSheet } = useChoosePhoto();
     const [isReplacing, setIsReplacing] = useState(false);
     const [photoToDelete, setPhotoToDelete] = useState<Photo | null>(null);
+    const [discardId, setDiscardId] = useState<string | null>(null);
 
     const isOpen = state === 'open';
     const hasPhoto = entry !== undefined || task.ownPhoto !== null;
@@ -64,12 +66,13 @@ export function TaskDetail({ event, task }: TaskDetailProps) {
                     isReplacement={task.ownPhoto !== null}
                     isEditable={isOpen}
                     onReplace={() => setIsReplacing(true)}
+                    onDiscard={() => setDiscardId(entry.id)}
                 />
             )}
             {task.ownPhoto && (!entry || entry.status === 'refused') && (
                 <OwnPhotoCard
                     photo={task.ownPhoto}
-                    accent={getTaskAppearance(task.category).color}
+                    accent={isOpen ? getTaskAppearance(task.category).color : undefined}
                     isEditable={isOpen && !entry}
                     onReplace={() => setIsReplacing(true)}
                     onDelete={() => setPhotoToDelete(task.ownPhoto)}
@@ -102,6 +105,10 @@ export function TaskDetail({ event, task }: TaskDetailProps) {
                 onClose={() => setIsReplacing(false)}
             />
             <DeletePhotoSheet eventId={event.id} photo={photoToDelete} onClose={() => setPhotoToDelete(null)} />
+            <DiscardUploadSheet
+                entry={entry?.id === discardId ? entry : undefined}
+                onClose={() => setDiscardId(null)}
+            />
             {cameraPermissionSheet}
             {libraryPermissionSheet}
         </>
@@ -109,5 +116,5 @@ export function TaskDetail({ event, task }: TaskDetailProps) {
 }
 
 const styles = StyleSheet.create({
-    header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+    header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });

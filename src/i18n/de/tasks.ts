@@ -10,7 +10,7 @@ export const tasks: Messages['tasks'] = {
     startsDescription: '%{start}. Schau dir schon mal die Aufgaben an und plane deine Motive.',
     allDoneTitle: 'Alles erledigt!',
     allDoneDescription: 'Du hast für jede offene Aufgabe ein Foto.',
-    nextTaskDescription: 'Die nächste Aufgabe beginnt: %{start}.',
+    nextTaskDescription: 'Nächste Aufgabe: %{start}',
     takePhotoFor: 'Foto aufnehmen: %{title}',
     position: 'Aufgabe %{position} von %{taskCount}',
     takePhoto: 'Foto aufnehmen',

@@ -44,6 +44,5 @@ export const uploads: Messages['uploads'] = {
     discardTitle: 'Foto verwerfen?',
     discardDescription:
         'Es wird nicht hochgeladen. Ein in Knipsfest aufgenommenes Foto geht verloren, wenn du es nicht vorher speicherst.',
-    discardSavedDescription: 'Es wird nicht hochgeladen. Die Kopie in deiner Mediathek bleibt.',
     discardConfirm: 'Foto verwerfen',
 };

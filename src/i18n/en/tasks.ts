@@ -8,7 +8,7 @@ export const tasks = {
     startsDescription: '%{start}. Have a look at the tasks and start planning your shots.',
     allDoneTitle: 'All done!',
     allDoneDescription: 'You have a photo for every open task.',
-    nextTaskDescription: 'The next task opens: %{start}.',
+    nextTaskDescription: 'Next task: %{start}',
     takePhotoFor: 'Take photo: %{title}',
     position: 'Task %{position} of %{taskCount}',
     takePhoto: 'Take photo',

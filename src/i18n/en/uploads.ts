@@ -40,6 +40,5 @@ export const uploads = {
     discard: 'Discard',
     discardTitle: 'Discard this photo?',
     discardDescription: 'It won’t be uploaded. A photo taken in Knipsfest is lost unless you save it first.',
-    discardSavedDescription: 'It won’t be uploaded. The copy in your photo library stays.',
     discardConfirm: 'Discard photo',
 };

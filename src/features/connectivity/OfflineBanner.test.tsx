@@ -1,0 +1,166 @@
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+
+import { InMemoryServer, renderApp, setAppState } from '../../../dev/testing';
+import { setUpFakeTime } from '../../../dev/testing/fakeTime';
+import { advanceAppTime, createGuestPhone } from '../../../dev/testing/tasks';
+import { pressButton } from '../../../dev/testing/userActions';
+import { PROBE_INTERVAL_MS, PROBE_TIMEOUT_MS } from '../../api/connectivity';
+import { QUERY_CACHE_STORAGE_KEY } from '../../api/queryPersistence';
+import { HOUR_MS, MINUTE_MS } from '../../utils/duration';
+
+setUpFakeTime();
+
+const BANNER = 'Offline – showing saved data';
+const EVENT_NAME = /Lena & Jonas/;
+
+async function selectTab(name: string) {
+    fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+describe('a cold start without a network', () => {
+    async function restartOffline(phone: ReturnType<typeof createGuestPhone>) {
+        screen.unmount();
+        phone.services.networkStatus.setConnected(false);
+        await phone.openEvent();
+    }
+
+    test('shows the saved tasks under the banner', async () => {
+        const phone = createGuestPhone();
+        await phone.launch();
+        await screen.findByText(EVENT_NAME);
+
+        await restartOffline(phone);
+
+        expect(await screen.findByText('Best dance move')).toBeOnTheScreen();
+        expect(screen.getByText(BANNER)).toBeOnTheScreen();
+    });
+
+    test('shows the saved gallery', async () => {
+        const phone = createGuestPhone();
+        phone.server.addPhoto({ task: phone.event.tasks[0] });
+        await phone.openEvent();
+        await selectTab('Gallery');
+        await screen.findByRole('button', { name: /Photo by Marie/ });
+
+        await restartOffline(phone);
+        await selectTab('Gallery');
+
+        expect(await screen.findByRole('button', { name: /Photo by Marie/ })).toBeOnTheScreen();
+    });
+
+    test('shows the saved winners', async () => {
+        const phone = createGuestPhone({ status: 'ended' });
+        phone.server.addPhoto({ task: phone.event.tasks[0], stars: [5, 4] });
+        await phone.openEvent();
+        await screen.findByText('Marie');
+
+        await restartOffline(phone);
+
+        expect(await screen.findByText('4.5')).toBeOnTheScreen();
+    });
+
+    test('corrects a wrong phone clock with the saved offset', async () => {
+        const server = new InMemoryServer();
+        server.setClock(Date.now() + 2 * HOUR_MS);
+        const tasks = [{ title: 'The first dance', closesAt: server.getNow().getTime() + 48.5 * MINUTE_MS }];
+        const phone = createGuestPhone({ tasks }, server);
+        await phone.openEvent();
+
+        await restartOffline(phone);
+
+        expect(await screen.findByText('Open · 48 min left')).toBeOnTheScreen();
+    });
+});
+
+test.each([200, 401])('a captive portal that answers %d counts as offline and ends no session', async (status) => {
+    const { server, services, user, launch } = createGuestPhone();
+    server.setMode({ type: 'captivePortal', status });
+
+    await launch();
+
+    expect(await screen.findByText(BANNER)).toBeOnTheScreen();
+    expect(services.tokenStorage.token).toBe(user.token);
+});
+
+test('a connection on which nothing passes counts as offline', async () => {
+    const { server, launch } = createGuestPhone();
+    server.setMode({ type: 'slow', delayMs: HOUR_MS });
+    await launch();
+
+    await advanceAppTime(PROBE_TIMEOUT_MS);
+
+    expect(screen.getByText(BANNER)).toBeOnTheScreen();
+});
+
+test('the banner goes and the events load once the API answers, without any network change', async () => {
+    const { server, launch } = createGuestPhone();
+    server.setMode({ type: 'captivePortal' });
+    await launch();
+    await screen.findByText(BANNER);
+
+    server.setMode({ type: 'normal' });
+    await waitForElementToBeRemoved(() => screen.queryByText(BANNER), { timeout: 2 * PROBE_INTERVAL_MS });
+
+    expect(await screen.findByText(EVENT_NAME)).toBeOnTheScreen();
+});
+
+describe('the session and the saved data', () => {
+    test('a 401 deletes the saved data', async () => {
+        const { server, services, openEvent } = createGuestPhone();
+        const { restart } = await openEvent();
+        server.setMode({ type: 'refusing', status: 401 }, /^GET \/events$/);
+
+        await restart();
+        await screen.findByRole('button', { name: 'Continue' });
+        await advanceAppTime(MINUTE_MS);
+
+        expect(services.keyValueStorage.get(QUERY_CACHE_STORAGE_KEY) ?? '').not.toContain('Lena & Jonas');
+    });
+
+    test('a token that outlived the saved data loads the events again', async () => {
+        const { services, openEvent } = createGuestPhone();
+        await openEvent();
+        screen.unmount();
+        services.keyValueStorage.values.clear();
+
+        await renderApp({ services });
+
+        expect(await screen.findByText(EVENT_NAME)).toBeOnTheScreen();
+    });
+
+    test('saved data that outlived the token is deleted', async () => {
+        const { services, openEvent } = createGuestPhone();
+        const { restart } = await openEvent();
+        services.tokenStorage.token = null;
+
+        await restart();
+
+        await screen.findByRole('button', { name: 'Continue' });
+        expect(services.keyValueStorage.get(QUERY_CACHE_STORAGE_KEY)).toBeUndefined();
+    });
+
+    test('a locked keychain does not lead to Welcome, and is read again on foreground', async () => {
+        const { services, launch } = createGuestPhone();
+        services.tokenStorage.isLocked = true;
+        await launch();
+        await screen.findByText('Something went wrong');
+
+        services.tokenStorage.isLocked = false;
+        await setAppState('active');
+
+        expect(await screen.findByText(EVENT_NAME)).toBeOnTheScreen();
+    });
+
+    test('a failed keychain read keeps the saved data', async () => {
+        const { services, openEvent } = createGuestPhone();
+        const { restart } = await openEvent();
+        services.tokenStorage.isLocked = true;
+        services.networkStatus.isConnected = false;
+        await restart();
+
+        services.tokenStorage.isLocked = false;
+        await pressButton('Retry');
+
+        expect(await screen.findByText(EVENT_NAME)).toBeOnTheScreen();
+    });
+});

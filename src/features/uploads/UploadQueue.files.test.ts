@@ -1,0 +1,148 @@
+import { advanceTime, setUpFakeTime } from '../../../dev/testing/fakeTime';
+import { UploadQueueHarness } from '../../../dev/testing/UploadQueueHarness';
+import { MAX_UPLOAD_BYTE_COUNT } from './resizeEntryFile';
+import { UPLOAD_QUEUE_STORAGE_KEY } from './uploadStore';
+
+setUpFakeTime();
+
+function readStoredEntries({ services }: UploadQueueHarness) {
+    return JSON.parse(services.keyValueStorage.get(UPLOAD_QUEUE_STORAGE_KEY) ?? '[]');
+}
+
+/** Keeps the resizer from finishing, as a process does that ends while it runs. */
+function blockResizer({ services }: UploadQueueHarness) {
+    return jest.spyOn(services.imageResizer, 'resizeImage').mockReturnValue(new Promise(() => {}));
+}
+
+test('a photo is resized to 2560 px at quality 0.85, and that file is sent', async () => {
+    const phone = new UploadQueueHarness();
+    const { imageResizer, photoFiles } = phone.services;
+    photoFiles.uploadMode = { type: 'stalled' };
+
+    await phone.capture();
+
+    expect(imageResizer.calls).toMatchObject([{ options: { maxLongEdge: 2560, quality: 0.85 } }]);
+    expect(photoFiles.persistedFiles.get(photoFiles.uploadRequests[0].fileName)).toBe('file:///cache/resized-1.jpg');
+});
+
+test('the entry is stored, with a relative file name, before the first request', async () => {
+    const phone = new UploadQueueHarness();
+    let storedEntries: unknown;
+    jest.spyOn(phone.services.photoFiles, 'uploadFile').mockImplementation(() => {
+        storedEntries = readStoredEntries(phone);
+        return new Promise(() => {});
+    });
+
+    await phone.capture();
+
+    expect(storedEntries).toMatchObject([{ fileName: `${phone.entries[0].id}.jpg` }]);
+});
+
+test('an acknowledged photo leaves no entry and no file', async () => {
+    const phone = new UploadQueueHarness();
+
+    await phone.capture();
+
+    expect(phone.acknowledgedPhotos).toHaveLength(1);
+    expect(readStoredEntries(phone)).toEqual([]);
+    expect(phone.services.photoFiles.persistedFiles.size).toBe(0);
+});
+
+test('discarding cancels the request and deletes the file', async () => {
+    const phone = new UploadQueueHarness();
+    const { photoFiles } = phone.services;
+    photoFiles.uploadMode = { type: 'stalled' };
+    await phone.capture();
+
+    phone.queue.discard(phone.entries[0].id);
+
+    expect(photoFiles.uploadRequests[0].signal.aborted).toBe(true);
+    expect(photoFiles.persistedFiles.size).toBe(0);
+});
+
+test('a photo whose process ended during the resize is sent after the next launch', async () => {
+    const phone = new UploadQueueHarness();
+    const resizeImage = blockResizer(phone);
+    await phone.capture();
+    resizeImage.mockRestore();
+
+    await phone.restart();
+
+    expect(phone.acknowledgedPhotos).toHaveLength(1);
+});
+
+test('a photo that ends the process at every resize is refused at the third launch', async () => {
+    const phone = new UploadQueueHarness();
+    blockResizer(phone);
+    await phone.capture();
+
+    await phone.restart();
+    await phone.restart();
+    await phone.restart();
+
+    expect(phone.entries).toMatchObject([{ status: 'refused', lastError: 'unreadable_file' }]);
+});
+
+test('a photo of exactly 8 MiB is sent', async () => {
+    const phone = new UploadQueueHarness();
+    phone.services.imageResizer.byteCount = MAX_UPLOAD_BYTE_COUNT;
+
+    await phone.capture();
+
+    expect(phone.requestCount).toBe(1);
+});
+
+test('a photo above 8 MiB is refused without a request, and keeps its source file', async () => {
+    const phone = new UploadQueueHarness();
+    phone.services.imageResizer.byteCount = MAX_UPLOAD_BYTE_COUNT + 1;
+
+    await phone.capture();
+
+    expect(phone.entries).toMatchObject([{ status: 'refused', lastError: 'payload_too_large' }]);
+    expect(phone.requestCount).toBe(0);
+    expect([...phone.services.photoFiles.persistedFiles.values()]).toEqual(phone.services.camera.capturedUris);
+});
+
+describe('a disk that is too full for anything but moving the capture', () => {
+    async function createPhoneWithFullDisk() {
+        const phone = new UploadQueueHarness();
+        const { photoFiles, disk } = phone.services;
+        jest.spyOn(photoFiles, 'persistFile').mockImplementationOnce(async (uri, fileName) => {
+            photoFiles.persistedFiles.set(fileName, uri);
+        });
+        disk.isFull = true;
+        await phone.capture();
+        return phone;
+    }
+
+    test('keeps the capture as a failed entry that names the cause', async () => {
+        const phone = await createPhoneWithFullDisk();
+
+        expect(phone.queue.store.getState()).toMatchObject({
+            entries: [{ status: 'failed', lastError: 'disk_full' }],
+            isPersisted: false,
+        });
+    });
+
+    test('lets the photo be retried once there is space', async () => {
+        const phone = await createPhoneWithFullDisk();
+        phone.services.disk.isFull = false;
+
+        phone.queue.retry(phone.entries[0].id);
+        await advanceTime(0);
+
+        expect(phone.acknowledgedPhotos).toHaveLength(1);
+    });
+});
+
+test('a replacement that cannot be stored leaves the queued photo', async () => {
+    const phone = new UploadQueueHarness();
+    await phone.setConnected(false);
+    await phone.capture();
+    const { entries } = phone;
+    phone.services.disk.isFull = true;
+
+    await expect(phone.capture()).rejects.toThrow('ENOSPC');
+
+    expect(phone.entries).toEqual(entries);
+});
