@@ -21,9 +21,6 @@ from knipsfest.context import get_context
 from knipsfest.jobs.scheduler import schedule_jobs
 from knipsfest.users.models import User
 
-# Every interface, so that a phone on the local network can connect.
-LISTEN_ADDRESS = "0.0.0.0"
-
 
 def create_dev_app(settings: DevSettings, clock: SettableClock) -> APIFlask:
     app = create_app(settings, create_dev_services(settings, clock))
@@ -51,7 +48,7 @@ def run_dev_server() -> None:
     if settings.seed:
         seed_empty_database(app, settings, clock)
 
-    server = WSGIServer((LISTEN_ADDRESS, settings.port), app, log=None)
+    server = WSGIServer((settings.listen_address, settings.port), app, log=None)
     try:
         server.start()
     except OSError as error:

@@ -13,6 +13,8 @@ class DevSettings(Settings):
     database_url: str = "postgresql://localhost:5432/knipsfest_dev"
     secret_key: SecretStr = SecretStr("knipsfest-development-key-that-is-not-secret")
     storage_directory: Path | None = SERVER_DIRECTORY / ".storage"
+    # Every interface, so that a phone on the local network can connect.
+    listen_address: str = "0.0.0.0"
     port: int = 8000
     seed: bool = True
     seed_photo_directory: Path | None = None

@@ -1,12 +1,14 @@
 """What a service function works with: settings, external services and one database session."""
 
 from collections.abc import Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cached_property, partial
+from functools import partial
 from uuid import UUID
 
 from flask import Flask, current_app, g
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from knipsfest.clock import Clock
@@ -36,11 +38,15 @@ class Context:
         self.settings = settings
         self.services = services
         self.database = database
+        self._session: Session | None = None
         self._commit_callbacks: list[Callable[[], None]] = []
 
-    @cached_property
+    @property
     def session(self) -> Session:
-        return self.database.create_session()
+        """Created on first use, because media requests need none."""
+        if self._session is None:
+            self._session = self.database.create_session()
+        return self._session
 
     def now(self) -> datetime:
         return self.services.clock.now()
@@ -61,9 +67,13 @@ class Context:
             callback()
 
     def close_session(self) -> None:
-        """Roll back what is uncommitted and release the connection. The session can be used again."""
+        """Roll back what is uncommitted and release the connection. A later use starts a new session."""
         self._commit_callbacks.clear()
-        self.session.close()
+        session, self._session = self._session, None
+        if session is not None:
+            # A lost connection has nothing left to roll back, and must not turn a finished response into a 500.
+            with suppress(OperationalError):
+                session.close()
 
 
 def register_context(app: Flask, settings: Settings, services: Services, database: Database) -> None:

@@ -1,6 +1,7 @@
 """Signs media URLs and checks each request for one."""
 
 import hmac
+import logging
 from datetime import UTC, datetime
 from uuid import UUID
 
@@ -27,6 +28,8 @@ SELECT_MEDIA_ACCESS = (
     .outerjoin(Photo, and_(Photo.id == bindparam("photo_id"), Photo.event_id == Event.id, IS_READY))
     .where(Membership.id == bindparam("membership_id"), IS_ACTIVE)
 )
+
+logger = logging.getLogger(__name__)
 
 
 def compute_url_expiry(now: datetime) -> int:
@@ -76,5 +79,6 @@ def read_media(context: Context, photo_id: UUID, variant: Variant, query: MediaQ
     try:
         return context.services.storage.read_file(get_storage_key(event_id, photo_id, variant))
     except MissingFileError as error:
-        # The photo was removed between the query and the read.
+        # Expected only if the photo was removed between the query and the read.
+        logger.warning("ready photo %s has no %s file", photo_id, variant)
         raise ApiError(404, ErrorCode.PHOTO_NOT_FOUND, f"photo {photo_id} has no {variant} file") from error

@@ -27,7 +27,7 @@ def select_batch(priorities: Mapping[UUID, float], pivot_id: UUID, random: Rando
     at random, and unlike `ORDER BY random()` an index can serve it.
     """
     batch = heapq.nsmallest(
-        BATCH_SIZE, priorities, key=lambda photo_id: (-priorities[photo_id], photo_id < pivot_id, photo_id)
+        BATCH_SIZE, priorities, key=lambda photo_id: (-priorities[photo_id], photo_id.int < pivot_id.int, photo_id.int)
     )
     random.shuffle(batch)
     return batch

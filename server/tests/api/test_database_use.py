@@ -14,8 +14,9 @@ from werkzeug.datastructures import FileStorage
 from werkzeug.test import encode_multipart
 
 from knipsfest.app import create_app
-from knipsfest.database import Database
+from knipsfest.database import Database, create_database_engine
 from knipsfest.photos import uploads
+from knipsfest.users import service as user_service
 from tests.support.api import ENDS_AT, create_jpeg, format_hour, get_error, require_json
 
 
@@ -35,6 +36,18 @@ def record_statements():
 
 def count_held_connections(database):
     return database.engine.pool.checkedout() + database.autocommit_engine.pool.checkedout()
+
+
+def terminate_other_connections(database):
+    engine = create_database_engine(database.engine.url.render_as_string(hide_password=False))
+    with engine.connect() as connection:
+        connection.execute(
+            text(
+                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+                "WHERE datname = current_database() AND backend_type = 'client backend' AND pid != pg_backend_pid()"
+            )
+        )
+    engine.dispose()
 
 
 @pytest.fixture(params=[1, 4], ids=["small event", "large event"])
@@ -138,20 +151,28 @@ def test_photo_keeps_its_files_if_the_reply_to_its_commit_is_lost(host, open_tas
     assert client.get(photo["originalUrl"]).status_code == 200
 
 
+def test_connection_lost_after_the_last_statement_does_not_fail_the_response(host, database, monkeypatch):
+    serialize_user = user_service.serialize_user
+
+    def terminate_and_serialize_user(*arguments):
+        terminate_other_connections(database)
+        return serialize_user(*arguments)
+
+    monkeypatch.setattr(user_service, "serialize_user", terminate_and_serialize_user)
+
+    assert host.get("/me").status_code == 200
+    assert count_held_connections(database) == 0
+    database.dispose_pools()
+
+
 def test_service_recovers_after_postgresql_drops_every_connection(host, database):
     host.get("/me")
-    with database.autocommit_engine.connect() as connection:
-        connection.execute(
-            text(
-                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
-                "WHERE datname = current_database() AND backend_type = 'client backend' AND pid != pg_backend_pid()"
-            )
-        )
+    terminate_other_connections(database)
 
     statuses = [host.get("/me").status_code for _ in range(3)]
 
-    # Each of the two pools fails at most once before it replaces its connections.
-    assert (statuses[0], statuses[-1]) == (503, 200)
+    # Each of the two pools fails once and then replaces its connections.
+    assert statuses == [503, 503, 200]
 
 
 def test_unreachable_database_returns_503_while_health_answers(settings, services):
