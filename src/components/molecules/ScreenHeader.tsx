@@ -11,6 +11,7 @@ import { IconButton } from './IconButton';
 
 export interface ScreenHeaderProps {
     title?: string;
+    titleLineCount?: number;
     /** Text, or a component that renders text and updates by itself. */
     subtitle?: ReactNode;
     leading?: 'back' | 'close';
@@ -20,7 +21,14 @@ export interface ScreenHeaderProps {
     trailing?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, leading = 'back', onLeadingPress, trailing }: ScreenHeaderProps) {
+export function ScreenHeader({
+    title,
+    titleLineCount = 1,
+    subtitle,
+    leading = 'back',
+    onLeadingPress,
+    trailing,
+}: ScreenHeaderProps) {
     const { t } = useTranslation();
     const navigation = useNavigation();
 
@@ -34,7 +42,7 @@ export function ScreenHeader({ title, subtitle, leading = 'back', onLeadingPress
             />
             <View style={styles.titles}>
                 {title !== undefined && (
-                    <Text role='heading' variant='heading' align='center' numberOfLines={1}>
+                    <Text role='heading' variant='heading' align='center' numberOfLines={titleLineCount}>
                         {title}
                     </Text>
                 )}

@@ -3,12 +3,14 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Event } from '../../api/types';
+import { FadeInView } from '../../components/atoms/FadeInView';
 import { ProgressTrack } from '../../components/atoms/ProgressTrack';
 import { Button } from '../../components/molecules/Button';
 import { Screen } from '../../components/molecules/Screen';
 import { ScreenFooter } from '../../components/molecules/ScreenFooter';
 import { useTranslation } from '../../i18n/useTranslation';
 import { colors, spacing } from '../../theme';
+import { PhotoImage } from '../photos/PhotoImage';
 import { Confetti } from './Confetti';
 import { RevealStage } from './RevealStage';
 import { getTaskResults, hasWinner } from './taskResults';
@@ -52,6 +54,11 @@ export function RevealSequence({ event, onFinish }: RevealSequenceProps) {
 
     return (
         <Screen>
+            {result && isWinnerShown && (
+                <FadeInView style={styles.ambience}>
+                    <PhotoImage photo={result.photo} variant='thumbnail' blurRadius={24} style={styles.ambientPhoto} />
+                </FadeInView>
+            )}
             <View style={styles.header}>
                 <View style={styles.progress}>
                     <ProgressTrack
@@ -80,4 +87,6 @@ const styles = StyleSheet.create({
         paddingRight: spacing.xs,
     },
     progress: { flex: 1 },
+    ambience: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    ambientPhoto: { flex: 1, opacity: 0.24 },
 });

@@ -11,7 +11,7 @@ import { colors, radii, spacing, withOpacity } from '../../theme';
 import { PhotoImage } from '../photos/PhotoImage';
 import { getTaskAppearance } from '../tasks/taskAppearance';
 import { AverageRating } from './AverageRating';
-import type { WinningResult } from './taskResults';
+import { hasLongTitle, type WinningResult } from './taskResults';
 import { WinnerChip } from './WinnerChip';
 
 export interface RevealStageProps {
@@ -48,7 +48,7 @@ export function RevealStage({ result, isWinnerShown }: RevealStageProps) {
         <View style={styles.stage}>
             <View aria-hidden={!isWinnerShown} style={[styles.stage, !isWinnerShown && styles.hidden]}>
                 <ScreenBody hasFooter contentContainerStyle={styles.winner}>
-                    <Text role='heading' variant='heading' color={colors.secondaryText} align='center'>
+                    <Text role='heading' variant={hasLongTitle(task) ? 'heading' : 'title'} align='center'>
                         {task.title}
                     </Text>
                     <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
@@ -70,7 +70,7 @@ export function RevealStage({ result, isWinnerShown }: RevealStageProps) {
             {!isWinnerShown && (
                 <FadeInView style={styles.teaser}>
                     <IconTile {...getTaskAppearance(task.category)} size={104} />
-                    <Text role='heading' variant={task.title.length > 40 ? 'title' : 'display'} align='center'>
+                    <Text role='heading' variant={hasLongTitle(task) ? 'title' : 'display'} align='center'>
                         {task.title}
                     </Text>
                     <Text variant='heading' color={colors.gold} align='center'>

@@ -8,7 +8,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { colors, spacing, withOpacity } from '../../theme';
 import { PhotoImage } from '../photos/PhotoImage';
 import { AverageRating } from './AverageRating';
-import type { WinningResult } from './taskResults';
+import { hasLongTitle, type WinningResult } from './taskResults';
 import { WinnerChip } from './WinnerChip';
 
 export interface WinningPhotoProps {
@@ -42,7 +42,7 @@ export function WinningPhoto({ result: { task, photo, avgRating, ratingCount }, 
                 <WinnerChip isOwn={photo.isOwn} />
             </View>
             <LinearGradient colors={CAPTION_GRADIENT} locations={[0, 0.4, 1]} style={styles.caption}>
-                <Text variant='title'>{task.title}</Text>
+                <Text variant={hasLongTitle(task) ? 'heading' : 'title'}>{task.title}</Text>
                 <View style={styles.details}>
                     <View style={styles.author}>
                         <Avatar name={photo.authorName} size={28} />
