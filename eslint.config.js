@@ -10,7 +10,7 @@ const LAYER_DEPENDENCIES = {
     api: ['services'],
     components: [],
     services: [],
-    i18n: [],
+    i18n: ['services'],
     theme: [],
     utils: [],
 };

@@ -49,6 +49,7 @@ export async function startTestServer({ seed = false }: { seed?: boolean } = {})
         env: {
             ...process.env,
             DATABASE_URL: createDatabaseUrl(),
+            LISTEN_ADDRESS: '127.0.0.1',
             PORT: String(port),
             STORAGE_DIRECTORY: storageDirectory,
             SEED: seed ? '1' : '0',

@@ -25,6 +25,10 @@
                 scrollbar-width: none;
                 -webkit-tap-highlight-color: transparent;
             }
+            /* React Native's default. */
+            svg {
+                flex-shrink: 0;
+            }
             input,
             textarea {
                 outline: none;
