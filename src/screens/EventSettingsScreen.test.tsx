@@ -1,10 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { InMemoryServer, renderApp } from '../../dev/testing';
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from '../../dev/testing/userActions';
 
 function createHostedEvent({ status = 'live', guestNames = ['Anna'] } = {}) {
     const server = new InMemoryServer();
@@ -35,7 +32,7 @@ test('the rating count is shown', async () => {
 test.each([
     ['upcoming', 0],
     ['live', 1],
-])('a %s event shows the lock on its name and times %i times', async (status, expectedCount) => {
+])('an event that is %s has %i lock on its name and times', async (status, expectedCount) => {
     await openSettings(createHostedEvent({ status }));
 
     expect(screen.queryAllByText('Locked since start')).toHaveLength(expectedCount);
@@ -107,7 +104,7 @@ describe('deleting the event', () => {
         await pressButton('Delete for everyone');
 
         await screen.findByRole('button', { name: 'Join event' });
-        await waitFor(() => expect(screen.queryByText('Summer party')).toBeNull());
+        await waitFor(() => expect(screen.queryByText('Summer party')).not.toBeOnTheScreen());
     });
 
     test('succeeds on the second try after a lost reply', async () => {
@@ -129,7 +126,7 @@ describe('deleting the event', () => {
 
         await pressButton('Cancel');
 
-        await waitFor(() => expect(screen.queryByText('Delete for everyone')).toBeNull());
+        await waitFor(() => expect(screen.queryByText('Delete for everyone')).not.toBeOnTheScreen());
         expect(server.getEvents()).toHaveLength(1);
     });
 });

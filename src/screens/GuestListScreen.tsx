@@ -12,10 +12,7 @@ export function GuestListScreen({ route }: RouteProps<'GuestList'>) {
         <EventGate eventId={route.params.eventId}>
             {(event) => (
                 <Screen>
-                    <ScreenHeader
-                        title={t('settings.guests.title')}
-                        subtitle={t('common.guestCount', { count: event.memberCount })}
-                    />
+                    <ScreenHeader title={t('settings.guests.title', { count: event.memberCount })} />
                     <GuestList eventId={event.id} />
                 </Screen>
             )}

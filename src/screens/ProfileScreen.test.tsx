@@ -1,10 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices, InMemoryServer, renderApp } from '../../dev/testing';
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from '../../dev/testing/userActions';
 
 function createPhone({ role = 'guest', status = 'live' } = {}) {
     const server = new InMemoryServer();
@@ -183,6 +180,20 @@ describe('deleting the data', () => {
     test('discards the queued photo', async () => {
         const { server, services } = await openProfileWithQueuedPhoto();
         server.setMode({ type: 'refusing', status: 503 }, /POST .*photos/);
+
+        await pressButton('Delete everything');
+
+        await screen.findByText('Your data has been deleted');
+        expect(services.photoFiles.persistedFiles.size).toBe(0);
+    });
+
+    test('discards the queued photo on the second try after a lost reply', async () => {
+        const { server, services } = await openProfileWithQueuedPhoto();
+        server.setMode({ type: 'refusing', status: 503 }, /POST .*photos/);
+        services.liveUpdates.isSocketDown = true;
+        server.dropNextReply(/DELETE \/me/);
+        await pressButton('Delete everything');
+        await screen.findByText(/^No connection/);
 
         await pressButton('Delete everything');
 

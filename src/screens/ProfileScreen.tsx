@@ -10,7 +10,7 @@ import { NotificationSettingRow } from '../features/notifications/NotificationSe
 import { DeleteDataSheet } from '../features/profile/DeleteDataSheet';
 import { LanguagePicker } from '../features/profile/LanguagePicker';
 import { LegalLinks } from '../features/profile/LegalLinks';
-import { NicknameCard } from '../features/profile/NicknameCard';
+import { NicknameHeader } from '../features/profile/NicknameHeader';
 import { ProfileEventList } from '../features/profile/ProfileEventList';
 import { ProfileSection } from '../features/profile/ProfileSection';
 import { useTranslation } from '../i18n/useTranslation';
@@ -24,7 +24,7 @@ export function ProfileScreen({ navigation }: RouteProps<'Profile'>) {
         <Screen>
             <ScreenHeader title={t('profile.title')} />
             <ScreenBody>
-                <NicknameCard />
+                <NicknameHeader />
                 <ProfileSection title={t('profile.language')}>
                     <LanguagePicker />
                 </ProfileSection>

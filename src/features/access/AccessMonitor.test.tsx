@@ -1,15 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { InMemoryServer, renderApp, setAppState } from '../../../dev/testing';
-import { QUERY_CACHE_STORAGE_KEY } from '../../api/QueryProvider';
+import { InMemoryServer, pressBackButton, renderApp, setAppState } from '../../../dev/testing';
+import { pressButton } from '../../../dev/testing/userActions';
+import { QUERY_CACHE_STORAGE_KEY } from '../../api/queryPersistence';
 import { DAY_MS } from '../../utils/duration';
 
 const EVENT_NAME = 'Summer party';
 const DENIED_TITLE = 'You no longer have access';
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** The cache is saved when the app leaves the foreground. */
 async function readSavedCache(services) {
@@ -112,12 +109,16 @@ describe('a removed guest', () => {
         expect(await screen.findByRole('button', { name: 'Back to my events' })).toBeOnTheScreen();
     });
 
-    test('returns from a nested screen straight to Home', async () => {
+    test.each([
+        ['the button', () => pressButton('Back to my events')],
+        ["Android's back button", pressBackButton],
+    ])('returns from a nested screen straight to Home with %s', async (_name, goBack) => {
         const { server, event, user } = await openGallery();
         await pressButton(/^Photo by Marie/);
         act(() => server.removeMember(event, user));
+        await screen.findByText(DENIED_TITLE);
 
-        await pressButton('Back to my events');
+        await goBack();
 
         expect(await screen.findByRole('button', { name: 'Join event' })).toBeOnTheScreen();
     });
@@ -152,8 +153,20 @@ describe('the row on Home', () => {
 
         await pressButton(`Dismiss ${EVENT_NAME}`);
 
-        await waitFor(() => expect(screen.queryByText(EVENT_NAME)).toBeNull());
+        await waitFor(() => expect(screen.queryByText(EVENT_NAME)).not.toBeOnTheScreen());
     });
+});
+
+test('a list reply that predates the join does not end the access', async () => {
+    const { server, services, event } = await openHome();
+    const staleList = Response.json({ items: [] }, { headers: { 'Server-Time': server.getNow().toISOString() } });
+    jest.spyOn(services.httpTransport, 'fetch').mockResolvedValueOnce(staleList);
+    act(() => services.liveUpdates.reportReconnect());
+    await waitFor(() => expect(screen.queryByText(EVENT_NAME)).not.toBeOnTheScreen());
+
+    act(() => services.localNotifications.tapNotification({ eventId: event.id }));
+
+    expect(await screen.findByText('The first dance')).toBeOnTheScreen();
 });
 
 describe('at purgeAt', () => {

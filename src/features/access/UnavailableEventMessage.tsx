@@ -1,7 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { StyleSheet } from 'react-native';
+import { useCallback } from 'react';
+import { BackHandler, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/molecules/Button';
 import { Screen } from '../../components/molecules/Screen';
@@ -24,10 +26,20 @@ export interface UnavailableEventMessageProps {
     eventName?: string;
 }
 
-/** A whole screen. Both exits lead to Home, because the screens beneath it belong to the same event. */
+/** A whole screen. Its buttons and Android's back button lead to Home, because the screens beneath it belong to the same event. */
 export function UnavailableEventMessage({ reason, eventName }: UnavailableEventMessageProps) {
     const { t } = useTranslation();
     const navigation = useAppNavigation();
+
+    useFocusEffect(
+        useCallback(() => {
+            const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+                navigation.popToTop();
+                return true;
+            });
+            return () => subscription.remove();
+        }, [navigation]),
+    );
 
     return (
         <Screen>

@@ -43,7 +43,7 @@ export function UnavailableEventRows() {
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md, paddingRight: spacing.xs },
+    card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md + 2, paddingRight: spacing.xs },
     link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     name: { flex: 1 },
 });

@@ -30,9 +30,7 @@ export function GuestPreview({ event }: GuestPreviewProps) {
 
     return (
         <View>
-            <SectionLabel style={styles.label}>
-                {t('settings.guests.section', { count: event.memberCount })}
-            </SectionLabel>
+            <SectionLabel style={styles.label}>{t('settings.guests.title', { count: event.memberCount })}</SectionLabel>
             {isLoading && <MemberRowsSkeleton rowCount={Math.min(event.memberCount, PREVIEW_ROW_COUNT)} />}
             {members?.map((member) => (
                 <MemberRow key={member.id} member={member} onRemove={removal.open} />

@@ -16,6 +16,7 @@ export function LeaveEventSheet({ event, visible, onClose }: LeaveEventSheetProp
     const { t } = useTranslation();
     const showToast = useShowToast();
     const isExpired = useEventStatus(event) === 'purged';
+    const descriptionKey = isExpired ? 'profile.leave.expiredDescription' : 'profile.leave.description';
     const leaving = useLeaveEvent(event, () => {
         showToast(t('profile.leave.done', { name: event.name }));
         onClose();
@@ -24,8 +25,8 @@ export function LeaveEventSheet({ event, visible, onClose }: LeaveEventSheetProp
     return (
         <ConfirmSheet
             visible={visible}
-            title={t('profile.leave.title', { name: event.name })}
-            description={t(isExpired ? 'profile.leave.expiredDescription' : 'profile.leave.description')}
+            title={t('profile.leave.title')}
+            description={t(descriptionKey, { name: event.name })}
             confirmLabel={t('profile.leave.confirm')}
             loading={leaving.isPending}
             errorMessage={leaving.error ? getErrorMessage(leaving.error, t) : undefined}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SpringPressable } from '../../components/atoms/SpringPressable';
 import { Text } from '../../components/atoms/Text';
 import { useTranslation } from '../../i18n/useTranslation';
-import { colors, radii, spacing } from '../../theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import type { ReportReason } from './moderationQueries';
 
 const REASONS: ReportReason[] = ['i_am_in_photo', 'inappropriate', 'harassment', 'spam', 'other'];
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.md,
-        minHeight: 50,
+        minHeight: MIN_TOUCH_SIZE,
         paddingHorizontal: spacing.lg,
         paddingVertical: spacing.xs,
         borderRadius: radii.md,

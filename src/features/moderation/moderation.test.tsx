@@ -1,10 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { InMemoryServer, renderApp } from '../../../dev/testing';
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from '../../../dev/testing/userActions';
 
 function countPhotos() {
     return screen.queryAllByRole('button', { name: /^Photo by Marie/ }).length;
@@ -16,17 +13,24 @@ async function openGallery() {
     return screen.findAllByRole('button', { name: /^Photo by Marie/ });
 }
 
-/** Opens the viewer's menu on the newest of `photoCount` photos by Marie. */
+/** Opens the viewer's menu on the newest of `photoCount` photos by Marie. The gallery also has one by Tom. */
 async function openPhotoMenu(photoCount = 1) {
     const server = new InMemoryServer();
     const user = server.createUser();
     const author = server.createUser({ nickname: 'Marie' });
     const event = server.createEvent({ guests: [user] });
+    server.addPhoto({ task: event.tasks[0], author: server.createUser({ nickname: 'Tom' }) });
     const photos = event.tasks.slice(0, photoCount).map((task) => server.addPhoto({ task, author }));
     await renderApp({ server, token: user.token });
     fireEvent.press((await openGallery())[0]);
     await pressButton('Photo options');
     return { server, photos };
+}
+
+async function closeViewer() {
+    await waitFor(() => expect(screen.queryByText(/^(Send report|Hide photos)$/)).not.toBeOnTheScreen());
+    await pressButton('Close');
+    await screen.findByRole('button', { name: /^Photo by Tom/ });
 }
 
 describe('reporting a photo', () => {
@@ -59,7 +63,7 @@ describe('reporting a photo', () => {
 
         await sendReport();
 
-        await screen.findByRole('tab', { name: 'Gallery' });
+        await closeViewer();
         await waitFor(() => expect(countPhotos()).toBe(0));
     });
 
@@ -79,7 +83,7 @@ describe('hiding a member', () => {
         await openPhotoMenu(2);
         await pressButton('Hide photos by Marie');
         await pressButton('Hide photos');
-        await screen.findByRole('tab', { name: 'Gallery' });
+        await closeViewer();
     }
 
     test('hides all of their photos', async () => {

@@ -2,11 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FAKE_PUSH_TOKEN } from '../../../dev/FakePushService';
 import { createFakeServices, InMemoryServer, renderApp, setAppState } from '../../../dev/testing';
+import { pressButton } from '../../../dev/testing/userActions';
 import { HOUR_MS } from '../../utils/duration';
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function getScheduledIds(services) {
     return services.localNotifications.scheduled.map(({ id }) => id);
@@ -98,10 +95,40 @@ describe('scheduling', () => {
 });
 
 describe('push', () => {
+    /** `InMemoryServer` has no gateway, so its `pushEnabled` is always false. */
+    function simulatePushGateway(server, services, user) {
+        jest.spyOn(services.httpTransport, 'fetch').mockImplementation(async (request) => {
+            const response = await server.fetch(request);
+            return request.url.endsWith('/me')
+                ? Response.json({ ...(await response.json()), pushEnabled: user.pushToken !== null }, response)
+                : response;
+        });
+    }
+
     test('the token is sent to the server', async () => {
         const { user } = await launchWithSchedule();
 
         await waitFor(() => expect(user.pushToken).toBe(FAKE_PUSH_TOKEN));
+    });
+
+    test('the token is cleared once the permission is withdrawn', async () => {
+        const { server, services, user } = createPhone({ permission: 'denied' });
+        user.pushToken = FAKE_PUSH_TOKEN;
+        simulatePushGateway(server, services, user);
+
+        await renderApp({ services });
+
+        await waitFor(() => expect(user.pushToken).toBeNull());
+    });
+
+    test('registering replaces the local expiry reminder', async () => {
+        const { server, services, user, event } = createPhone();
+        simulatePushGateway(server, services, user);
+
+        await renderApp({ services });
+
+        await waitFor(() => expect(user.pushToken).toBe(FAKE_PUSH_TOKEN));
+        await waitFor(() => expect(getScheduledIds(services)).toEqual([`winners-${event.id}`]));
     });
 
     test('a tap on the reminder opens the event', async () => {

@@ -41,7 +41,7 @@ export function NotificationPrompt({ event }: NotificationPromptProps) {
         return null;
     }
     return (
-        <Card style={styles.card}>
+        <Card variant='row' style={styles.card}>
             <View style={styles.row}>
                 <IconTile icon={BellRing} color={colors.gold} size={44} variant='tinted' />
                 <View style={styles.fill}>

@@ -34,11 +34,16 @@ export function NicknameSheet({ nickname, visible, onClose }: NicknameSheetProps
     }
 
     return (
-        <Sheet visible={visible} title={t('profile.nickname.change')} onClose={onClose} onClosed={update.reset}>
+        <Sheet
+            visible={visible}
+            title={t('profile.nickname.change')}
+            description={t('profile.nickname.description')}
+            onClose={onClose}
+            onClosed={update.reset}
+        >
             <NicknameField
                 autoFocus
                 label={t('profile.nickname.label')}
-                hint={t('profile.nickname.hint')}
                 value={input}
                 onChangeText={setInput}
                 onSubmit={saveNickname}

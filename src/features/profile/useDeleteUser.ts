@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useApi } from '../../api/ApiContext';
+import { hasErrorCode } from '../../api/errors';
 import { useSession } from '../session/SessionProvider';
 import { useDiscardAllUploads } from '../uploads/UploadQueueProvider';
 
@@ -11,7 +12,16 @@ export function useDeleteUser(onDeleted: () => void) {
     const discardAllUploads = useDiscardAllUploads();
 
     return useMutation({
-        mutationFn: () => api.DELETE('/me'),
+        mutationFn: async () => {
+            try {
+                await api.DELETE('/me');
+            } catch (error) {
+                // After a lost reply, the second attempt finds the user already deleted.
+                if (!hasErrorCode(error, 'invalid_token')) {
+                    throw error;
+                }
+            }
+        },
         onSuccess: async () => {
             discardAllUploads();
             await endSession();

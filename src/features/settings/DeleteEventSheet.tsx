@@ -23,8 +23,8 @@ export function DeleteEventSheet({ event, visible, onClose, onDeleted }: DeleteE
     return (
         <ConfirmSheet
             visible={visible}
-            title={t('settings.deleteEvent.title', { name: event.name })}
-            description={t('settings.deleteEvent.description')}
+            title={t('settings.deleteEvent.title')}
+            description={t('settings.deleteEvent.description', { name: event.name })}
             confirmLabel={t('settings.deleteEvent.confirm')}
             loading={deletion.isPending}
             errorMessage={deletion.error ? getErrorMessage(deletion.error, t) : undefined}

@@ -24,7 +24,7 @@ export function StatisticTiles({ event }: StatisticTilesProps) {
         <View style={styles.tiles}>
             {tiles.map(({ name, count, color }) => (
                 <Card key={name} variant='row' style={styles.tile}>
-                    <View accessible>
+                    <View accessible style={styles.texts}>
                         <Text variant='title' color={color} align='center' numberOfLines={1} adjustsFontSizeToFit>
                             {count === undefined ? '–' : formatNumber(count)}
                         </Text>
@@ -46,5 +46,7 @@ export function StatisticTiles({ event }: StatisticTilesProps) {
 
 const styles = StyleSheet.create({
     tiles: { flexDirection: 'row', gap: spacing.sm },
-    tile: { flex: 1, paddingHorizontal: 0 },
+    tile: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+    // Keeps the tiles equally wide, unless a long label needs more room.
+    texts: { minWidth: 64 },
 });

@@ -3,10 +3,9 @@ import type { Messages } from '../en';
 export const profile: Messages['profile'] = {
     title: 'Profil',
     nickname: {
-        caption: 'Diesen Namen sehen die anderen Gäste.',
         change: 'Spitznamen ändern',
         label: 'Spitzname',
-        hint: 'Der neue Name erscheint in all deinen Events, auch bei älteren Fotos.',
+        description: 'Der neue Name erscheint in all deinen Events, auch bei älteren Fotos.',
         done: 'Spitzname gespeichert',
     },
     language: 'Sprache',
@@ -15,10 +14,11 @@ export const profile: Messages['profile'] = {
     leave: {
         action: 'Verlassen',
         label: '%{name} verlassen',
-        title: '„%{name}“ verlassen?',
+        title: 'Event verlassen?',
         description:
-            'Deine Fotos und Bewertungen in diesem Event werden für alle gelöscht. Mit dem Code kannst du wieder beitreten, sie kommen aber nicht zurück.',
-        expiredDescription: 'Die Fotos sind schon gelöscht. Das Event verschwindet endgültig aus deiner Liste.',
+            'Deine Fotos und Bewertungen bei „%{name}“ werden für alle gelöscht. Mit dem Code kannst du wieder beitreten, sie kommen aber nicht zurück.',
+        expiredDescription:
+            'Die Fotos von „%{name}“ sind schon gelöscht. Das Event verschwindet endgültig aus deiner Liste.',
         confirm: 'Event verlassen',
         done: 'Du hast „%{name}“ verlassen',
     },
@@ -28,7 +28,7 @@ export const profile: Messages['profile'] = {
     deleteData: {
         action: 'Meine Daten löschen',
         title: 'Deine Daten löschen?',
-        description: 'Das passiert sofort und lässt sich nicht rückgängig machen. Verloren gehen:',
+        description: 'Das lässt sich nicht rückgängig machen. Verloren gehen:',
         identity: 'Dein Spitzname und der Zugriff auf all deine Events',
         photos: 'Alle deine Fotos und Bewertungen',
         hostedEvents: {

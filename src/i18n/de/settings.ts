@@ -15,8 +15,7 @@ export const settings: Messages['settings'] = {
     downloadAll: 'Alle Fotos herunterladen',
     openReports: '%{count} offen',
     guests: {
-        title: 'Gäste',
-        section: 'Gäste · %{count}',
+        title: 'Gäste · %{count}',
         showAll: 'Alle Gäste anzeigen',
         search: 'Nach Namen suchen',
         clearSearch: 'Suche löschen',
@@ -35,9 +34,9 @@ export const settings: Messages['settings'] = {
     },
     deleteEvent: {
         action: 'Event löschen',
-        title: '„%{name}“ löschen?',
+        title: 'Event löschen?',
         description:
-            'Alle Fotos, Bewertungen und Gewinner werden sofort gelöscht, für dich und alle Gäste. Das lässt sich nicht rückgängig machen.',
+            'Alle Fotos, Bewertungen und Gewinner von „%{name}“ werden sofort gelöscht, für dich und alle Gäste. Das lässt sich nicht rückgängig machen.',
         confirm: 'Für alle löschen',
         done: 'Event gelöscht',
     },

@@ -1,10 +1,9 @@
 export const profile = {
     title: 'Profile',
     nickname: {
-        caption: 'This is the name other guests see.',
         change: 'Change nickname',
         label: 'Nickname',
-        hint: 'The new name appears in all your events, on earlier photos too.',
+        description: 'The new name appears in all your events, on earlier photos too.',
         done: 'Nickname saved',
     },
     language: 'Language',
@@ -13,10 +12,11 @@ export const profile = {
     leave: {
         action: 'Leave',
         label: 'Leave %{name}',
-        title: 'Leave “%{name}”?',
+        title: 'Leave this event?',
         description:
-            'Your photos and ratings in this event are deleted for everyone. You can join again with the code, but they won’t come back.',
-        expiredDescription: 'Its photos have already been deleted. The event disappears from your list for good.',
+            'Your photos and ratings in “%{name}” are deleted for everyone. You can join again with the code, but they won’t come back.',
+        expiredDescription:
+            'The photos of “%{name}” have already been deleted. The event disappears from your list for good.',
         confirm: 'Leave event',
         done: 'You left “%{name}”',
     },
@@ -26,7 +26,7 @@ export const profile = {
     deleteData: {
         action: 'Delete my data',
         title: 'Delete your data?',
-        description: 'This happens at once and can’t be undone. You will lose:',
+        description: 'This can’t be undone. You will lose:',
         identity: 'Your nickname and access to all your events',
         photos: 'Every photo and rating you have added',
         hostedEvents: {

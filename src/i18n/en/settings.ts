@@ -13,8 +13,7 @@ export const settings = {
     downloadAll: 'Download all photos',
     openReports: '%{count} to review',
     guests: {
-        title: 'Guests',
-        section: 'Guests · %{count}',
+        title: 'Guests · %{count}',
         showAll: 'Show all guests',
         search: 'Search by name',
         clearSearch: 'Clear search',
@@ -33,9 +32,9 @@ export const settings = {
     },
     deleteEvent: {
         action: 'Delete event',
-        title: 'Delete “%{name}”?',
+        title: 'Delete this event?',
         description:
-            'All photos, ratings and winners are deleted at once, for you and every guest. This can’t be undone.',
+            'All photos, ratings and winners of “%{name}” are deleted at once, for you and every guest. This can’t be undone.',
         confirm: 'Delete for everyone',
         done: 'Event deleted',
     },
