@@ -5,7 +5,8 @@ from functools import cached_property
 from typing import TypeVar
 
 from gevent import monkey
-from gevent.threadpool import ThreadPoolExecutor
+from gevent.threadpool import ThreadPool
+from gevent.util import wrap_errors
 
 Result = TypeVar("Result")
 
@@ -17,13 +18,16 @@ class NativeThreadPool:
         self._thread_count = thread_count
 
     @cached_property
-    def _executor(self) -> ThreadPoolExecutor:
-        # Created on first use, because the executor belongs to the event loop of the forked worker.
-        return ThreadPoolExecutor(self._thread_count)
+    def _pool(self) -> ThreadPool:
+        # Created on first use, because the pool belongs to the event loop of the forked worker.
+        return ThreadPool(self._thread_count)
 
     def run_function(self, function: Callable[[], Result]) -> Result:
         """Return the result of `function`. Without gevent the caller has its own thread, so it runs there."""
         if not monkey.is_module_patched("socket"):
             return function()
-        result: Result = self._executor.submit(function).result()
-        return result
+        # Returned rather than raised, because gevent prints a traceback for every exception in a pool thread.
+        outcome: Result | Exception = self._pool.apply(wrap_errors((Exception,), function))
+        if isinstance(outcome, Exception):
+            raise outcome
+        return outcome

@@ -186,3 +186,20 @@ print("image")
     output = subprocess.check_output([sys.executable, "-c", script], input=data, cwd=pytestconfig.rootpath)
 
     assert output.splitlines() == [b"other request", b"image"]
+
+
+def test_refusal_under_gevent_reaches_the_caller_and_prints_nothing(pytestconfig):
+    script = """
+from gevent import monkey; monkey.patch_all()
+from knipsfest.photos.images import UnsupportedImageError, process_image
+try:
+    process_image(b"plain text")
+except UnsupportedImageError:
+    print("refused")
+"""
+
+    output = subprocess.check_output(
+        [sys.executable, "-c", script], stderr=subprocess.STDOUT, cwd=pytestconfig.rootpath
+    )
+
+    assert output == b"refused\n"
