@@ -33,7 +33,7 @@ LABELS = {
         "no_app_title": "Noch keine App?",
         "step_install": "Installiere Knipsfest aus deinem App-Store.",
         "step_nickname": "Wähle einen Namen. Ohne Konto, ohne Passwort.",
-        "step_join": "Tippe auf „Event beitreten“ und gib den Code ein.",
+        "step_join": "Tippe auf „Beitreten“ und gib den Code ein.",
         "assurance": "In Deutschland gespeichert · nur für Gäste",
         "invalid_link_title": "Dieser Link ist unvollständig",
         "invalid_link_lead": "Ein Event-Code hat sechs Zeichen. Schau auf deine Einladung oder frag deine Gastgeber.",
