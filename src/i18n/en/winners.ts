@@ -9,7 +9,7 @@ export const winners = {
     noRatings: 'No photo was rated in time.',
     noPhotos: 'Nobody sent a photo.',
     removed: 'The winning photo was removed',
-    removedDescription: 'The result stands, so nobody moves up.',
+    removedDescription: 'Nobody moves up.',
     summary: 'The results are in',
     ownWinCount: { one: 'You won 1 task!', other: 'You won %{count} tasks!' },
     replay: 'Replay',
