@@ -39,10 +39,6 @@ export function addPhotoBy(
     return server.addPhoto({ task, author: server.createUser({ nickname }) });
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function openEvent({ server, user, event }: GalleryFixture): Promise<RenderedApp> {
     const app = await renderApp({ server, token: user.token });
     fireEvent.press(await screen.findByText(event.name));

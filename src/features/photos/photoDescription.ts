@@ -6,6 +6,10 @@ export function getPhotoLabel(photo: Photo, t: Translate): string {
     return photo.isOwn ? t('photos.ownPhotoLabel') : t('photos.photoLabel', { author: photo.authorName });
 }
 
+export function getTaskTitle(event: Pick<Event, 'tasks'>, photo: Photo): string | undefined {
+    return event.tasks.find(({ id }) => id === photo.taskId)?.title;
+}
+
 /** Also reads the tasks, because `photo.isWinner` is false in a page that was loaded before the end. */
 export function isWinningPhoto(tasks: Event['tasks'], photo: Photo): boolean {
     return photo.isWinner || tasks.some(({ winnerPhotoId }) => winnerPhotoId === photo.id);

@@ -1,4 +1,5 @@
 import type { Event, Photo } from '../../api/types';
+import { getTaskTitle } from './photoDescription';
 
 /** Two parts of this length stay below the 255 bytes of a file name, at 4 bytes for each code point. */
 const MAX_PART_LENGTH = 28;
@@ -12,7 +13,7 @@ export function formatNamePart(text: string): string {
 
 /** Returns a name such as `The-first-dance_Marie_1f0c9a2e.jpg`. */
 export function getPhotoFileName(event: Pick<Event, 'tasks'>, photo: Photo): string {
-    const taskTitle = event.tasks.find(({ id }) => id === photo.taskId)?.title ?? '';
+    const taskTitle = getTaskTitle(event, photo) ?? '';
     const parts = [formatNamePart(taskTitle), formatNamePart(photo.authorName), photo.id.slice(-ID_SUFFIX_LENGTH)];
     return `${parts.filter((part) => part !== '').join('_')}.jpg`;
 }

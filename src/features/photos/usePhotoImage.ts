@@ -59,7 +59,8 @@ export function usePhotoImage(photo: Photo, variant: PhotoVariant): PhotoImageRe
         cachePolicy: 'memory-disk',
         recyclingKey: photo.id,
         transition: FADE_IN_MS,
-        alt: '',
+        // Whatever is mounted off screen is there to load ahead.
+        loading: 'eager',
         onError: handleError,
         onLoad: () => setRecovery(null),
     };

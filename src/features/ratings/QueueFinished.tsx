@@ -50,7 +50,7 @@ export function QueueFinished({ photos, onPrevious, onRestart }: QueueFinishedPr
                             label={t('ratings.queue.ratedCount', { count: ratedPhotos.length })}
                         />
                     )}
-                    <Text color={colors.secondaryText} align='center'>
+                    <Text color={colors.secondaryText} align='center' style={styles.description}>
                         {skippedCount > 0
                             ? t('ratings.queue.skippedDescription', { count: skippedCount })
                             : t('ratings.queue.finishedDescription')}
@@ -86,5 +86,6 @@ function FavouritePhotos({ photos }: { photos: Photo[] }) {
 const styles = StyleSheet.create({
     message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
     title: { marginTop: spacing.sm },
+    description: { maxWidth: 300 },
     picture: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsOnline } from '../../api/ConnectionProvider';
 import type { Event, Photo } from '../../api/types';
@@ -15,6 +15,8 @@ const PRINT_WIDTH = 40;
 const PRINT_OFFSET = 14;
 const PRINT_ROTATION_DEGREES = 10;
 const MAX_PRINT_COUNT = 3;
+/** A narrower screen needs the star's room for the text. */
+const MIN_WIDTH_FOR_STAR = 360;
 
 export interface RatePhotosCardProps {
     event: Event;
@@ -25,6 +27,7 @@ export function RatePhotosCard({ event }: RatePhotosCardProps) {
     const { t } = useTranslation();
     const navigation = useAppNavigation();
     const isOnline = useIsOnline();
+    const { width } = useWindowDimensions();
     const queue = useRatingQueuePreview(event);
 
     if (!queue) {
@@ -43,7 +46,7 @@ export function RatePhotosCard({ event }: RatePhotosCardProps) {
                     {isOnline ? t('ratings.waitingCount', { count: queue.totalCount }) : t('ratings.offlineHint')}
                 </Text>
             </View>
-            {isOnline && (
+            {isOnline && width >= MIN_WIDTH_FOR_STAR && (
                 <View style={styles.star}>
                     <Star size={20} color={colors.textOnAccent} fill={colors.textOnAccent} />
                 </View>

@@ -11,7 +11,7 @@ import { useShowToast } from '../../components/molecules/Toast';
 import { useTranslation } from '../../i18n/useTranslation';
 import { HideMemberSheet } from '../moderation/HideMemberSheet';
 import { ReportSheet } from '../moderation/ReportSheet';
-import { getPhotoLabel, isWinningPhoto } from '../photos/photoDescription';
+import { getPhotoLabel, getTaskTitle, isWinningPhoto } from '../photos/photoDescription';
 import { useDeletePhoto } from '../photos/photoQueries';
 
 export function hasPhotoMenu(event: Event, photo: Photo): boolean {
@@ -64,7 +64,13 @@ export function PhotoMenu({ event, photo, visible, onClose, onPhotoHidden }: Pho
 
     return (
         <>
-            <MenuSheet visible={visible} title={getPhotoLabel(photo, t)} items={items} onClose={onClose} />
+            <MenuSheet
+                visible={visible}
+                title={getPhotoLabel(photo, t)}
+                description={getTaskTitle(event, photo)}
+                items={items}
+                onClose={onClose}
+            />
             <ReportSheet photo={photo} visible={openSheet === 'report'} onClose={closeSheet} onDone={onPhotoHidden} />
             <HideMemberSheet photo={photo} visible={openSheet === 'hide'} onClose={closeSheet} onDone={onPhotoHidden} />
             <ConfirmSheet

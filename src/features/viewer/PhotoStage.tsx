@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Event, Photo } from '../../api/types';
@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/molecules/ScreenHeader';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/types';
 import { colors } from '../../theme';
+import { getTaskTitle } from '../photos/photoDescription';
 import { RatingPanel } from '../ratings/RatingPanel';
 import { AuthorRow } from './AuthorRow';
 import { hasPhotoMenu } from './PhotoMenu';
@@ -44,6 +45,7 @@ export function PhotoStage(props: PhotoStageProps) {
         setZoomedPhotoId(null);
     }
     const isZoomed = zoomedPhotoId !== null;
+    const toggleControls = useCallback(() => setAreControlsVisible((isVisible) => !isVisible), []);
 
     const accessibilityActions = [
         { label: t('photos.viewer.previous'), index: selectedIndex - 1 },
@@ -65,9 +67,9 @@ export function PhotoStage(props: PhotoStageProps) {
                             photo={photo}
                             frame={frame}
                             isZoomed={isSelected && isZoomed}
-                            onZoomChange={(isPhotoZoomed) => setZoomedPhotoId(isPhotoZoomed ? photo.id : null)}
-                            onTap={() => setAreControlsVisible((isVisible) => !isVisible)}
-                            accessibilityActions={accessibilityActions}
+                            onZoomChange={setZoomedPhotoId}
+                            onTap={toggleControls}
+                            accessibilityActions={isSelected ? accessibilityActions : undefined}
                         />
                     </View>
                 </SwipeToClose>
@@ -78,7 +80,8 @@ export function PhotoStage(props: PhotoStageProps) {
     const header = (
         <ScreenHeader
             leading='close'
-            title={event.tasks.find(({ id }) => id === selectedPhoto.taskId)?.title}
+            titleLineCount={2}
+            title={getTaskTitle(event, selectedPhoto)}
             subtitle={
                 totalCount > 1
                     ? t('photos.viewer.position', { position: selectedIndex + 1, total: totalCount })

@@ -1,5 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { Event, Photo } from '../../api/types';
 import { Button } from '../../components/molecules/Button';
@@ -74,6 +74,14 @@ function LoadedViewer({ event, photoId, photos, totalCount, onEndReached }: Load
         initialPhotoId: photoId,
         maxIndex: photos.length - 1,
     });
+    const [hasHiddenPhoto, setHasHiddenPhoto] = useState(false);
+
+    // A user who has emptied the list needs no message about it.
+    useEffect(() => {
+        if (hasHiddenPhoto && photos.length === 0) {
+            navigation.goBack();
+        }
+    }, [hasHiddenPhoto, photos.length, navigation]);
 
     // Runs for each photo near the end, so that the next swipe repeats a request that failed.
     useEffect(() => {
@@ -89,7 +97,7 @@ function LoadedViewer({ event, photoId, photos, totalCount, onEndReached }: Load
             selectedIndex={selectedIndex}
             totalCount={totalCount}
             onSelect={selectIndex}
-            onPhotoHidden={totalCount <= 1 ? () => navigation.goBack() : undefined}
+            onPhotoHidden={() => setHasHiddenPhoto(true)}
             fallback={
                 <ViewerScaffold>
                     <StateMessage

@@ -20,15 +20,16 @@ export interface ViewerControlsProps {
 export function ViewerControls({ visible, header, children, onFrameLayout }: ViewerControlsProps) {
     const insets = useSafeAreaInsets();
     const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(visible ? 1 : 0, { duration: FADE_MS }) }));
+    const paddingBottom = Math.max(insets.bottom, spacing.md);
 
     return (
-        <Animated.View aria-hidden={!visible} style={[styles.layer, !visible && styles.untouchable, fadeStyle]}>
-            <View style={[styles.panel, { paddingTop: insets.top }]}>{header}</View>
+        <View aria-hidden={!visible} style={[styles.layer, !visible && styles.untouchable]}>
+            <Animated.View style={[styles.panel, { paddingTop: insets.top }, fadeStyle]}>{header}</Animated.View>
             <View onLayout={({ nativeEvent }) => onFrameLayout(nativeEvent.layout)} style={styles.frame} />
-            <View style={[styles.panel, styles.bottomPanel, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+            <Animated.View style={[styles.panel, styles.bottomPanel, { paddingBottom }, fadeStyle]}>
                 {children}
-            </View>
-        </Animated.View>
+            </Animated.View>
+        </View>
     );
 }
 

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType, type Size } from 'react-native-zoom-toolkit';
 
@@ -19,20 +19,21 @@ export interface ZoomablePhotoProps {
     /** The area that the photo fits into. A zoomed photo extends beyond it. */
     frame: Size<number>;
     isZoomed: boolean;
-    onZoomChange(isZoomed: boolean): void;
+    /** Receives the photo's id when zooming starts, and null when it is back at its fitted size. */
+    onZoomChange(zoomedPhotoId: string | null): void;
     onTap(): void;
     /** Offered to screen readers, which cannot swipe the pager. */
-    accessibilityActions: { label: string; onSelect(): void }[];
+    accessibilityActions?: { label: string; onSelect(): void }[];
 }
 
 /** Stacks the variants, so that the best one that has loaded is seen: the thumbnail is often the only cached one. */
-export function ZoomablePhoto({
+export const ZoomablePhoto = memo(function ZoomablePhoto({
     photo,
     frame,
     isZoomed,
     onZoomChange,
     onTap,
-    accessibilityActions,
+    accessibilityActions = [],
 }: ZoomablePhotoProps) {
     const { t } = useTranslation();
     const zoom = useRef<ResumableZoomRefType>(null);
@@ -74,8 +75,9 @@ export function ZoomablePhoto({
             // Its pan gesture would otherwise take every swipe from the pager.
             panEnabled={isZoomed}
             onTap={onTap}
-            onPinchStart={() => onZoomChange(true)}
-            onGestureEnd={() => onZoomChange((zoom.current?.getState().scale ?? 1) > 1)}
+            onPinchStart={() => onZoomChange(photo.id)}
+            onDoubleTapStart={() => onZoomChange(photo.id)}
+            onGestureEnd={() => onZoomChange((zoom.current?.getState().scale ?? 1) > 1 ? photo.id : null)}
         >
             <View
                 accessible
@@ -87,20 +89,22 @@ export function ZoomablePhoto({
                 }
                 style={[fitContainer(photo.width / photo.height, frame), { backgroundColor: photo.averageColor }]}
             >
-                {thumbnail.imageProps && <Image {...thumbnail.imageProps} style={styles.layer} />}
-                {medium.imageProps && <Image {...medium.imageProps} style={styles.layer} />}
-                {needsOriginal && <OriginalImage photo={photo} />}
+                <View aria-hidden style={styles.layers}>
+                    {thumbnail.imageProps && <Image {...thumbnail.imageProps} style={StyleSheet.absoluteFill} />}
+                    {medium.imageProps && <Image {...medium.imageProps} style={StyleSheet.absoluteFill} />}
+                    {needsOriginal && <OriginalImage photo={photo} />}
+                </View>
             </View>
         </ResumableZoom>
     );
-}
+});
 
 function OriginalImage({ photo }: { photo: Photo }) {
     const { imageProps } = usePhotoImage(photo, 'original');
     // By default the image would be decoded at the size of its view, which is the size before zooming.
-    return imageProps && <Image {...imageProps} allowDownscaling={false} style={styles.layer} />;
+    return imageProps && <Image {...imageProps} allowDownscaling={false} style={StyleSheet.absoluteFill} />;
 }
 
 const styles = StyleSheet.create({
-    layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    layers: { flex: 1, pointerEvents: 'none' },
 });

@@ -1,0 +1,76 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { addPhotoBy, createGalleryFixture, getCellLabels, openGallery, scrollGrid } from '../../../dev/testing/gallery';
+import { PHOTO_PAGE_SIZE } from './photoListQueries';
+
+const PHOTO_LIST_REQUEST = /^GET \/events\/.*\/photos$/;
+const ROW_HEIGHT = 130;
+const PAGE_HEIGHT = (PHOTO_PAGE_SIZE / 3) * ROW_HEIGHT;
+
+/** 300 guests with a photo for each of 30 tasks. */
+function createLargeFixture() {
+    const tasks = Array.from({ length: 30 }, (_task, index) => ({ title: `Task ${index + 1}` }));
+    const fixture = createGalleryFixture(0, { tasks });
+    const { server, event } = fixture;
+    const authors = Array.from({ length: 300 }, (_user, index) =>
+        server.createUser({ nickname: `Guest ${300 - index}` }),
+    );
+    const photos = event.tasks.flatMap((task) => authors.map((author) => server.addPhoto({ task, author })));
+    return { ...fixture, photos: photos.reverse() };
+}
+
+async function openLargeGallery({ pageCount }) {
+    const fixture = createLargeFixture();
+    const { services } = await openGallery(fixture);
+    await screen.findByLabelText('Photo by Guest 1');
+    for (let loadedPageCount = 1; loadedPageCount < pageCount; loadedPageCount++) {
+        scrollGrid(loadedPageCount * PAGE_HEIGHT - 5 * ROW_HEIGHT);
+        await screen.findByLabelText(`Photo by Guest ${loadedPageCount * PHOTO_PAGE_SIZE + 1}`);
+    }
+    return { ...fixture, services };
+}
+
+describe('with 9,000 photos', () => {
+    test('fewer than 60 cells are mounted after scrolling through four pages', async () => {
+        await openLargeGallery({ pageCount: 4 });
+
+        expect(getCellLabels().length).toBeLessThan(60);
+    });
+
+    test('a live update requests one page, although four are loaded', async () => {
+        const fixture = await openLargeGallery({ pageCount: 4 });
+        fixture.server.requests.length = 0;
+
+        act(() => void addPhotoBy(fixture, 'Marie'));
+
+        await screen.findByText('New photos');
+        expect(fixture.server.findRequests(PHOTO_LIST_REQUEST)).toHaveLength(1);
+    });
+
+    test('the viewer mounts the selected photo and its two neighbours', async () => {
+        await openLargeGallery({ pageCount: 2 });
+
+        fireEvent.press(screen.getByLabelText('Photo by Guest 61'));
+
+        await screen.findByText('61 of 9,000');
+        expect(screen.getByTestId('pager').findAllByType(Image)).toHaveLength(3 * ['thumbnail', 'medium'].length);
+    });
+
+    test('one rating renders only that photo again, in the grid and in the viewer', async () => {
+        const { photos, services } = await openLargeGallery({ pageCount: 1 });
+        services.liveUpdates.isSocketDown = true;
+        fireEvent.press(screen.getByLabelText('Photo by Guest 10'));
+        const stars = await screen.findByRole('radio', { name: '4 stars' });
+        const renderImage = jest.spyOn(Image.prototype, 'render');
+
+        fireEvent.press(stars);
+
+        // A photo prop has the stars once the server has confirmed them.
+        await waitFor(() =>
+            expect(screen.root.findAll(({ props }) => props.photo?.callerStars === 4).length).toBeGreaterThan(0),
+        );
+        const renderedPhotoIds = renderImage.mock.contexts.map(({ props }) => props.recyclingKey);
+        expect(new Set(renderedPhotoIds)).toEqual(new Set([photos[9].id]));
+    });
+});
