@@ -25,7 +25,7 @@ export class UploadQueueHarness {
     constructor(options: EventOptions & { serverClockOffsetMs?: number } = {}) {
         this.server.setClock(Date.now() + (options.serverClockOffsetMs ?? 0));
         this.event = this.server.createEvent({ ...options, guests: [this.user] });
-        this.process = this.launch();
+        this.process = this.launchApp();
     }
 
     get queue(): UploadQueue {
@@ -57,8 +57,11 @@ export class UploadQueueHarness {
     }
 
     /** Takes a photo, queues it, and lets everything run that needs no time. */
-    async capture(taskIndex = 0): Promise<void> {
-        await this.queue.enqueue(getUploadTarget(this.getTask(taskIndex)), await this.services.camera.takePicture());
+    async capturePhoto(taskIndex = 0): Promise<void> {
+        await this.queue.enqueueUpload(
+            getUploadTarget(this.getTask(taskIndex)),
+            await this.services.camera.takePicture(),
+        );
         await advanceTime(0);
     }
 
@@ -67,18 +70,18 @@ export class UploadQueueHarness {
         await advanceTime(0);
     }
 
-    async restart(): Promise<void> {
+    async restartApp(): Promise<void> {
         this.services.photoFiles.simulateRestart();
-        this.stop();
-        this.process = this.launch();
+        this.stopApp();
+        this.process = this.launchApp();
         await advanceTime(0);
     }
 
-    stop(): void {
+    stopApp(): void {
         this.process.stop();
     }
 
-    private launch(): { queue: UploadQueue; stop(): void } {
+    private launchApp(): { queue: UploadQueue; stop(): void } {
         const { services } = this;
         const serverClock = createServerClock(services.keyValueStorage);
         const connectivity = createConnectivity(services);
@@ -91,7 +94,7 @@ export class UploadQueueHarness {
             onAcknowledged: async (photo) => void this.acknowledgedPhotos.push(photo),
             onRefused() {},
         });
-        const stopFunctions = [connectivity.startMonitoring(), queue.start()];
+        const stopFunctions = [connectivity.startMonitoring(), queue.startProcessing()];
         // The app requests its events at launch, which sets the clock offset. Offline, the stored offset stays.
         api.GET('/events').catch(() => undefined);
         return { queue, stop: () => stopFunctions.forEach((stop) => stop()) };

@@ -23,4 +23,6 @@ export async function advanceTime(durationMs: number): Promise<void> {
         await settlePromises();
         remainingMs -= stepMs;
     } while (remainingMs > 0);
+    // TanStack Query notifies its observers from a timer without a delay.
+    jest.advanceTimersByTime(0);
 }

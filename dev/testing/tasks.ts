@@ -25,12 +25,12 @@ export function createGuestPhone(options: EventOptions = {}, server = new InMemo
     const user = server.createUser();
     const event = server.createEvent({ ...options, guests: [user] });
 
-    function launch(): Promise<RenderedApp> {
+    function launchApp(): Promise<RenderedApp> {
         return renderApp({ services, token: user.token });
     }
 
     async function openEvent(): Promise<RenderedApp> {
-        const app = await launch();
+        const app = await launchApp();
         await pressButton(new RegExp(event.name));
         return app;
     }
@@ -45,5 +45,5 @@ export function createGuestPhone(options: EventOptions = {}, server = new InMemo
         return act(async () => services.networkStatus.setConnected(isConnected));
     }
 
-    return { server, services, user, event, launch, openEvent, openTask, setConnected };
+    return { server, services, user, event, launchApp, openEvent, openTask, setConnected };
 }

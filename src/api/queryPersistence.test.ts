@@ -18,7 +18,7 @@ function startSaving() {
     const queryClient = new QueryClient();
     startSavingQueryCache(queryClient, storage, 'owner');
 
-    function restore(ownerId = 'owner') {
+    function restoreCache(ownerId = 'owner') {
         const restoredClient = new QueryClient();
         restoreQueryCache(restoredClient, storage, ownerId);
         return restoredClient;
@@ -26,10 +26,10 @@ function startSaving() {
 
     function saveAndRestore(ownerId?: string) {
         jest.advanceTimersByTime(SAVE_DELAY_MS);
-        return restore(ownerId);
+        return restoreCache(ownerId);
     }
 
-    return { disk, queryClient, restore, saveAndRestore, write: jest.spyOn(storage, 'set') };
+    return { disk, queryClient, restoreCache, saveAndRestore, write: jest.spyOn(storage, 'set') };
 }
 
 function createList(pages: string[]) {
@@ -74,12 +74,12 @@ test('an invalidation causes no write', async () => {
 });
 
 test('leaving the foreground saves at once', async () => {
-    const { queryClient, restore } = startSaving();
+    const { queryClient, restoreCache } = startSaving();
     queryClient.setQueryData(['events'], ['wedding']);
 
     await setAppState('background');
 
-    expect(restore().getQueryData(['events'])).toEqual(['wedding']);
+    expect(restoreCache().getQueryData(['events'])).toEqual(['wedding']);
 });
 
 test('a query keeps its saved data after a failed refetch', async () => {

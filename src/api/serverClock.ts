@@ -34,9 +34,15 @@ export function correctOffset(offsetMs: number, { serverTime, sentAt, receivedAt
 
 export function createServerClock(storage: KeyValueStorage): ServerClock {
     let offsetMs = Number(storage.get(OFFSET_STORAGE_KEY) ?? 0);
-    const getNow = () => Date.now() + offsetMs;
     const store = createStore(() => ({ now: getNow() }));
-    const publishNow = () => store.setState({ now: getNow() });
+
+    function getNow(): number {
+        return Date.now() + offsetMs;
+    }
+
+    function publishNow() {
+        store.setState({ now: getNow() });
+    }
 
     function addSample(sample: ClockSample) {
         const correctedOffsetMs = correctOffset(offsetMs, sample);

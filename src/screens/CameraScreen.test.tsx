@@ -17,6 +17,7 @@ async function openCamera(phone = createGuestPhone()) {
 async function openReview(phone = createGuestPhone()) {
     await openCamera(phone);
     await pressButton('Take photo');
+    await screen.findByRole('button', { name: 'Use photo' });
     return phone;
 }
 
@@ -82,6 +83,7 @@ test('a capture that met a full disk is sent once there is space', async () => {
     const { services, event } = await openReview();
     services.disk.isFull = true;
     await pressButton('Use photo');
+    await screen.findByRole('alert');
     services.disk.isFull = false;
 
     await pressButton('Use photo');

@@ -26,12 +26,12 @@ export function CaptureReview({ task, uri, onRetake, onQueued }: CaptureReviewPr
     const { t } = useTranslation();
     const isClosed = useTaskState(task) === 'closed';
     const submitPhoto = useSubmitPhoto();
-    const { save, isSaving, isSaved, feedback } = useSaveToPhone(uri);
+    const { savePhoto, isSaving, isSaved, feedback } = useSaveToPhone(uri);
     const [isSubmitting, setIsSubmitting] = useState(false);
     const [submitError, setSubmitError] = useState<string | null>(null);
     const errorMessage = isClosed && !isSubmitting ? t('errors.task_closed') : submitError;
 
-    async function submit() {
+    async function submitCapture() {
         setIsSubmitting(true);
         const result = await submitPhoto(getUploadTarget(task), uri);
         if (result.isQueued) {
@@ -65,7 +65,7 @@ export function CaptureReview({ task, uri, onRetake, onQueued }: CaptureReviewPr
                         label={t(isSaved ? 'uploads.saved' : 'uploads.saveToPhone')}
                         loading={isSaving}
                         disabled={isSaved}
-                        onPress={save}
+                        onPress={savePhoto}
                     />
                     {feedback}
                 </>
@@ -82,7 +82,7 @@ export function CaptureReview({ task, uri, onRetake, onQueued }: CaptureReviewPr
                     <Button
                         label={t('tasks.camera.usePhoto')}
                         loading={isSubmitting}
-                        onPress={submit}
+                        onPress={submitCapture}
                         style={styles.action}
                     />
                 </View>

@@ -26,7 +26,7 @@ describe('a cold start without a network', () => {
 
     test('shows the saved tasks under the banner', async () => {
         const phone = createGuestPhone();
-        await phone.launch();
+        await phone.launchApp();
         await screen.findByText(EVENT_NAME);
 
         await restartOffline(phone);
@@ -73,19 +73,19 @@ describe('a cold start without a network', () => {
 });
 
 test.each([200, 401])('a captive portal that answers %d counts as offline and ends no session', async (status) => {
-    const { server, services, user, launch } = createGuestPhone();
+    const { server, services, user, launchApp } = createGuestPhone();
     server.setMode({ type: 'captivePortal', status });
 
-    await launch();
+    await launchApp();
 
     expect(await screen.findByText(BANNER)).toBeOnTheScreen();
     expect(services.tokenStorage.token).toBe(user.token);
 });
 
 test('a connection on which nothing passes counts as offline', async () => {
-    const { server, launch } = createGuestPhone();
+    const { server, launchApp } = createGuestPhone();
     server.setMode({ type: 'slow', delayMs: HOUR_MS });
-    await launch();
+    await launchApp();
 
     await advanceAppTime(PROBE_TIMEOUT_MS);
 
@@ -93,9 +93,9 @@ test('a connection on which nothing passes counts as offline', async () => {
 });
 
 test('the banner goes and the events load once the API answers, without any network change', async () => {
-    const { server, launch } = createGuestPhone();
+    const { server, launchApp } = createGuestPhone();
     server.setMode({ type: 'captivePortal' });
-    await launch();
+    await launchApp();
     await screen.findByText(BANNER);
 
     server.setMode({ type: 'normal' });
@@ -140,9 +140,9 @@ describe('the session and the saved data', () => {
     });
 
     test('a locked keychain does not lead to Welcome, and is read again on foreground', async () => {
-        const { services, launch } = createGuestPhone();
+        const { services, launchApp } = createGuestPhone();
         services.tokenStorage.isLocked = true;
-        await launch();
+        await launchApp();
         await screen.findByText('Something went wrong');
 
         services.tokenStorage.isLocked = false;

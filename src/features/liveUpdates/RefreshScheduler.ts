@@ -25,7 +25,7 @@ export class RefreshScheduler {
     private refreshTimer: Timer | undefined;
     private pollTimer: Timer | undefined;
 
-    constructor(private readonly refresh: (scope: string, changes: EventChange[]) => void) {}
+    constructor(private readonly refreshScope: (scope: string, changes: EventChange[]) => void) {}
 
     addChanges(scope: string, changes: EventChange[]): void {
         this.changesByScope.set(scope, new Set([...(this.changesByScope.get(scope) ?? []), ...changes]));
@@ -66,6 +66,6 @@ export class RefreshScheduler {
         const jitterMs = Math.random() * (MAX_REFRESH_INTERVAL_MS - MIN_REFRESH_INTERVAL_MS);
         this.refreshTimer = setTimeout(() => this.refreshFront(), MIN_REFRESH_INTERVAL_MS + jitterMs);
         this.changesByScope.delete(scope);
-        this.refresh(scope, [...changes]);
+        this.refreshScope(scope, [...changes]);
     }
 }

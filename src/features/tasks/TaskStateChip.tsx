@@ -36,11 +36,8 @@ export function TaskStateChip({ task }: TaskStateChipProps) {
     if (state === 'upcoming') {
         return <Chip icon={Clock} color={colors.warning} label={t('tasks.upcomingChip', { time })} />;
     }
-    return (
-        <Chip
-            icon={isClosingSoon ? Timer : undefined}
-            color={isClosingSoon ? colors.primary : colors.success}
-            label={t('tasks.openChip', { time })}
-        />
-    );
+    if (isClosingSoon) {
+        return <Chip icon={Timer} color={colors.primary} label={t('tasks.closingChip', { time })} />;
+    }
+    return <Chip color={colors.success} label={t('tasks.openChip', { time })} />;
 }

@@ -17,6 +17,9 @@ export interface TaskSummaryProps {
     variant: 'card' | 'compact';
 }
 
+/** A longer title in large type would fill a small phone. */
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 /** A task's title, hint and window. */
 export function TaskSummary({ task, variant }: TaskSummaryProps) {
     const { formatRange } = useTranslation();
@@ -24,9 +27,10 @@ export function TaskSummary({ task, variant }: TaskSummaryProps) {
     const windowText = useClockValue((now) => formatRange(task.opensAt, task.closesAt, now));
     const { icon, color } = getTaskAppearance(task.category);
     const align = variant === 'card' ? 'center' : 'left';
+    const hasLargeTitle = variant === 'card' && task.title.length <= MAX_LARGE_TITLE_LENGTH;
 
     const title = (
-        <Text role='heading' variant={variant === 'card' ? 'title' : 'heading'} align={align}>
+        <Text role='heading' variant={hasLargeTitle ? 'title' : 'heading'} align={align}>
             {task.title}
         </Text>
     );

@@ -19,7 +19,7 @@ export function DiscardUploadSheet({ entry, onClose }: DiscardUploadSheetProps) 
             title={t('uploads.discardTitle')}
             description={t('uploads.discardDescription')}
             confirmLabel={t('uploads.discardConfirm')}
-            onConfirm={() => entry && queue.discard(entry.id)}
+            onConfirm={() => entry && queue.discardUpload(entry.id)}
             onClose={onClose}
         />
     );

@@ -23,7 +23,7 @@ export function UploadActions({ entry, onDiscard }: UploadActionsProps) {
     const { photoFiles } = useServices();
     const queue = useUploadQueue();
     const phase = getUploadPhase(entry, useIsOnline());
-    const { save, isSaving, isSaved, feedback } = useSaveToPhone(photoFiles.getFileUri(entry.fileName));
+    const { savePhoto, isSaving, isSaved, feedback } = useSaveToPhone(photoFiles.getFileUri(entry.fileName));
 
     return (
         <>
@@ -33,7 +33,7 @@ export function UploadActions({ entry, onDiscard }: UploadActionsProps) {
                         variant='secondary'
                         size='small'
                         label={t('common.retry')}
-                        onPress={() => queue.retry(entry.id)}
+                        onPress={() => queue.retryUpload(entry.id)}
                         style={styles.action}
                     />
                 )}
@@ -44,7 +44,7 @@ export function UploadActions({ entry, onDiscard }: UploadActionsProps) {
                     label={t(isSaved ? 'uploads.saved' : 'uploads.saveToPhone')}
                     loading={isSaving}
                     disabled={isSaved}
-                    onPress={save}
+                    onPress={savePhoto}
                     style={styles.action}
                 />
                 <Button

@@ -10,14 +10,14 @@ async function createPhoneWithLastMinutePhoto(serverClockOffsetMs = 0) {
     const phone = new UploadQueueHarness({ serverClockOffsetMs, tasks: [{ title: 'Happy tears', closesAt }] });
     await advanceTime(0);
     await phone.setConnected(false);
-    await phone.capture();
+    await phone.capturePhoto();
     return phone;
 }
 
 async function createPhoneWithLostReply() {
     const phone = new UploadQueueHarness();
     phone.server.dropNextReply(UPLOAD_REQUEST);
-    await phone.capture();
+    await phone.capturePhoto();
     return phone;
 }
 
@@ -26,8 +26,8 @@ describe('deadlines', () => {
         const tasks = [{ title: 'All night' }, { title: 'Closing soon', closesAt: Date.now() + MINUTE_MS }];
         const phone = new UploadQueueHarness({ tasks });
         await phone.setConnected(false);
-        await phone.capture(0);
-        await phone.capture(1);
+        await phone.capturePhoto(0);
+        await phone.capturePhoto(1);
 
         await phone.setConnected(true);
 
@@ -74,7 +74,7 @@ describe('deadlines', () => {
     test('an entry follows a deadline that the host has moved', async () => {
         const phone = new UploadQueueHarness();
         await phone.setConnected(false);
-        await phone.capture();
+        await phone.capturePhoto();
         phone.event.endsAt += HOUR_MS;
 
         phone.queue.applyEvent(phone.getEventResponse());
@@ -85,7 +85,7 @@ describe('deadlines', () => {
     test('a photo refused because the host postponed the event is sent once the task opens', async () => {
         const phone = new UploadQueueHarness();
         phone.event.startsAt = Date.now() + MINUTE_MS;
-        await phone.capture();
+        await phone.capturePhoto();
         expect(phone.entries).toMatchObject([{ lastError: 'task_not_open' }]);
 
         await advanceTime(MINUTE_MS);
@@ -132,9 +132,9 @@ describe('a replacement', () => {
     test('discards the queued photo of the same task', async () => {
         const phone = new UploadQueueHarness();
         await phone.setConnected(false);
-        await phone.capture();
+        await phone.capturePhoto();
 
-        await phone.capture();
+        await phone.capturePhoto();
 
         expect(phone.entries).toHaveLength(1);
         expect([...phone.services.photoFiles.persistedFiles.values()]).toEqual(['file:///cache/resized-2.jpg']);
@@ -144,10 +144,10 @@ describe('a replacement', () => {
         const phone = new UploadQueueHarness();
         const { photoFiles } = phone.services;
         photoFiles.uploadMode = { type: 'stalled' };
-        await phone.capture();
+        await phone.capturePhoto();
         await advanceTime(SECOND_MS);
         photoFiles.uploadMode = { type: 'normal' };
-        await phone.capture();
+        await phone.capturePhoto();
         const [olderRequest, newerRequest] = photoFiles.uploadRequests;
 
         // The body had already left the phone, so cancelling the request did not stop it.
@@ -163,7 +163,7 @@ describe('a replacement', () => {
         const oldPhoto = phone.server.addPhoto({ task: phone.event.tasks[0], author: phone.user, stars: [5, 4] });
         phone.server.setMode({ type: 'refusing', status: 503 }, UPLOAD_REQUEST);
 
-        await phone.capture();
+        await phone.capturePhoto();
         phone.queue.applyEvent(phone.getEventResponse());
 
         expect(phone.entries).toMatchObject([{ status: 'queued', lastError: 'service_unavailable' }]);

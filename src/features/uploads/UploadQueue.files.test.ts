@@ -19,7 +19,7 @@ test('a photo is resized to 2560 px at quality 0.85, and that file is sent', asy
     const { imageResizer, photoFiles } = phone.services;
     photoFiles.uploadMode = { type: 'stalled' };
 
-    await phone.capture();
+    await phone.capturePhoto();
 
     expect(imageResizer.calls).toMatchObject([{ options: { maxLongEdge: 2560, quality: 0.85 } }]);
     expect(photoFiles.persistedFiles.get(photoFiles.uploadRequests[0].fileName)).toBe('file:///cache/resized-1.jpg');
@@ -33,7 +33,7 @@ test('the entry is stored, with a relative file name, before the first request',
         return new Promise(() => {});
     });
 
-    await phone.capture();
+    await phone.capturePhoto();
 
     expect(storedEntries).toMatchObject([{ fileName: `${phone.entries[0].id}.jpg` }]);
 });
@@ -41,7 +41,7 @@ test('the entry is stored, with a relative file name, before the first request',
 test('an acknowledged photo leaves no entry and no file', async () => {
     const phone = new UploadQueueHarness();
 
-    await phone.capture();
+    await phone.capturePhoto();
 
     expect(phone.acknowledgedPhotos).toHaveLength(1);
     expect(readStoredEntries(phone)).toEqual([]);
@@ -52,9 +52,9 @@ test('discarding cancels the request and deletes the file', async () => {
     const phone = new UploadQueueHarness();
     const { photoFiles } = phone.services;
     photoFiles.uploadMode = { type: 'stalled' };
-    await phone.capture();
+    await phone.capturePhoto();
 
-    phone.queue.discard(phone.entries[0].id);
+    phone.queue.discardUpload(phone.entries[0].id);
 
     expect(photoFiles.uploadRequests[0].signal.aborted).toBe(true);
     expect(photoFiles.persistedFiles.size).toBe(0);
@@ -63,10 +63,10 @@ test('discarding cancels the request and deletes the file', async () => {
 test('a photo whose process ended during the resize is sent after the next launch', async () => {
     const phone = new UploadQueueHarness();
     const resizeImage = blockResizer(phone);
-    await phone.capture();
+    await phone.capturePhoto();
     resizeImage.mockRestore();
 
-    await phone.restart();
+    await phone.restartApp();
 
     expect(phone.acknowledgedPhotos).toHaveLength(1);
 });
@@ -74,11 +74,11 @@ test('a photo whose process ended during the resize is sent after the next launc
 test('a photo that ends the process at every resize is refused at the third launch', async () => {
     const phone = new UploadQueueHarness();
     blockResizer(phone);
-    await phone.capture();
+    await phone.capturePhoto();
 
-    await phone.restart();
-    await phone.restart();
-    await phone.restart();
+    await phone.restartApp();
+    await phone.restartApp();
+    await phone.restartApp();
 
     expect(phone.entries).toMatchObject([{ status: 'refused', lastError: 'unreadable_file' }]);
 });
@@ -87,7 +87,7 @@ test('a photo of exactly 8 MiB is sent', async () => {
     const phone = new UploadQueueHarness();
     phone.services.imageResizer.byteCount = MAX_UPLOAD_BYTE_COUNT;
 
-    await phone.capture();
+    await phone.capturePhoto();
 
     expect(phone.requestCount).toBe(1);
 });
@@ -96,7 +96,7 @@ test('a photo above 8 MiB is refused without a request, and keeps its source fil
     const phone = new UploadQueueHarness();
     phone.services.imageResizer.byteCount = MAX_UPLOAD_BYTE_COUNT + 1;
 
-    await phone.capture();
+    await phone.capturePhoto();
 
     expect(phone.entries).toMatchObject([{ status: 'refused', lastError: 'payload_too_large' }]);
     expect(phone.requestCount).toBe(0);
@@ -111,7 +111,7 @@ describe('a disk that is too full for anything but moving the capture', () => {
             photoFiles.persistedFiles.set(fileName, uri);
         });
         disk.isFull = true;
-        await phone.capture();
+        await phone.capturePhoto();
         return phone;
     }
 
@@ -128,7 +128,7 @@ describe('a disk that is too full for anything but moving the capture', () => {
         const phone = await createPhoneWithFullDisk();
         phone.services.disk.isFull = false;
 
-        phone.queue.retry(phone.entries[0].id);
+        phone.queue.retryUpload(phone.entries[0].id);
         await advanceTime(0);
 
         expect(phone.acknowledgedPhotos).toHaveLength(1);
@@ -138,11 +138,11 @@ describe('a disk that is too full for anything but moving the capture', () => {
 test('a replacement that cannot be stored leaves the queued photo', async () => {
     const phone = new UploadQueueHarness();
     await phone.setConnected(false);
-    await phone.capture();
+    await phone.capturePhoto();
     const { entries } = phone;
     phone.services.disk.isFull = true;
 
-    await expect(phone.capture()).rejects.toThrow('ENOSPC');
+    await expect(phone.capturePhoto()).rejects.toThrow('ENOSPC');
 
     expect(phone.entries).toEqual(entries);
 });

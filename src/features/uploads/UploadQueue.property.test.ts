@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { setAppState } from '../../../dev/testing/deviceActions';
 import { advanceTime, setUpFakeTime } from '../../../dev/testing/fakeTime';
@@ -41,7 +41,7 @@ interface Capture {
     taskId: string;
 }
 
-function recover({ server, services }: UploadQueueHarness) {
+function restoreNormalModes({ server, services }: UploadQueueHarness) {
     server.setMode({ type: 'normal' });
     services.photoFiles.uploadMode = { type: 'normal' };
 }
@@ -50,7 +50,7 @@ async function applyAction(phone: UploadQueueHarness, action: Action, captures: 
     switch (action.type) {
         case 'capture': {
             const task = phone.getTask(action.taskIndex);
-            await phone.queue.enqueue(getUploadTarget(task), await phone.services.camera.takePicture());
+            await phone.queue.enqueueUpload(getUploadTarget(task), await phone.services.camera.takePicture());
             return captures.push(...phone.entries.filter(({ taskId }) => taskId === task.id));
         }
         case 'wait':
@@ -62,7 +62,7 @@ async function applyAction(phone: UploadQueueHarness, action: Action, captures: 
         case 'loseNextReply':
             return phone.server.dropNextReply(UPLOAD_REQUEST);
         case 'restart':
-            return phone.restart();
+            return phone.restartApp();
         case 'suspend':
             await setAppState('background');
             await advanceTime(SECOND_MS);
@@ -72,7 +72,7 @@ async function applyAction(phone: UploadQueueHarness, action: Action, captures: 
         case 'failServer':
             return phone.server.setMode({ type: 'refusing', status: 503 }, UPLOAD_REQUEST);
         case 'recover':
-            return recover(phone);
+            return restoreNormalModes(phone);
         case 'refetchEvent':
             return phone.queue.applyEvent(phone.getEventResponse());
         case 'passDeadline':
@@ -112,11 +112,11 @@ test('every capture ends acknowledged once, superseded, or on the phone with its
                 await applyAction(phone, action, captures);
             }
 
-            recover(phone);
+            restoreNormalModes(phone);
             await phone.setConnected(false);
             await phone.setConnected(true);
             await advanceTime(MINUTE_MS);
-            phone.stop();
+            phone.stopApp();
 
             const outcomes = captures.map((capture, index) => getOutcome(phone, capture, captures.slice(index + 1)));
             expect(expectedOutcomes).toEqual(expect.arrayContaining(outcomes));

@@ -14,7 +14,7 @@ function createRefusedPhone(status: 409 | 413 | 429 | 500 | 503) {
 
 async function createPhoneWithFailedEntry() {
     const phone = createRefusedPhone(500);
-    await phone.capture();
+    await phone.capturePhoto();
     await advanceTime(155 * SECOND_MS);
     phone.server.setMode({ type: 'normal' });
     return phone;
@@ -23,7 +23,7 @@ async function createPhoneWithFailedEntry() {
 describe('retries', () => {
     test('follow 5 s, 30 s and 2 min after the previous failure', async () => {
         const phone = createRefusedPhone(500);
-        await phone.capture();
+        await phone.capturePhoto();
 
         const requestCounts = [];
         for (const seconds of [4, 1, 29, 1, 119, 1]) {
@@ -46,7 +46,7 @@ describe('retries', () => {
     test.each([429, 503] as const)('apply to status %d', async (status) => {
         const phone = createRefusedPhone(status);
 
-        await phone.capture();
+        await phone.capturePhoto();
 
         expect(phone.entries).toMatchObject([{ status: 'queued', attempts: 1 }]);
     });
@@ -54,7 +54,7 @@ describe('retries', () => {
     test.each([409, 413] as const)('do not apply to status %d', async (status) => {
         const phone = createRefusedPhone(status);
 
-        await phone.capture();
+        await phone.capturePhoto();
         await advanceTime(MINUTE_MS);
 
         expect(phone.entries).toMatchObject([{ status: 'refused' }]);
@@ -63,10 +63,10 @@ describe('retries', () => {
 
     test('of one photo do not hold up the next photo', async () => {
         const phone = createRefusedPhone(500);
-        await phone.capture(0);
+        await phone.capturePhoto(0);
         phone.server.setMode({ type: 'normal' });
 
-        await phone.capture(1);
+        await phone.capturePhoto(1);
 
         expect(phone.acknowledgedPhotos).toMatchObject([{ taskId: phone.getTask(1).id }]);
     });
@@ -74,7 +74,7 @@ describe('retries', () => {
     test('are not used by an hour offline', async () => {
         const phone = new UploadQueueHarness();
         await phone.setConnected(false);
-        await phone.capture();
+        await phone.capturePhoto();
 
         await advanceTime(HOUR_MS);
 
@@ -90,7 +90,7 @@ describe('retries', () => {
         await advanceTime(0);
         phone.server.setMode(mode);
 
-        await phone.capture();
+        await phone.capturePhoto();
         await advanceTime(5 * MINUTE_MS);
 
         expect(phone.entries).toMatchObject([{ status: 'queued', attempts: 0 }]);
@@ -99,7 +99,7 @@ describe('retries', () => {
     test('are not used by a request that a suspension broke', async () => {
         const phone = createRefusedPhone(500);
         phone.services.photoFiles.uploadMode = { type: 'slow', durationMs: 20 * SECOND_MS };
-        await phone.capture();
+        await phone.capturePhoto();
 
         await setAppState('background');
         await setAppState('active');
@@ -114,7 +114,7 @@ describe('a failed entry is sent again', () => {
     test('for "Retry"', async () => {
         const phone = await createPhoneWithFailedEntry();
 
-        phone.queue.retry(phone.entries[0].id);
+        phone.queue.retryUpload(phone.entries[0].id);
         await advanceTime(0);
 
         expect(phone.readyPhotos).toHaveLength(1);
@@ -142,7 +142,7 @@ describe('a failed entry is sent again', () => {
     test('at launch', async () => {
         const phone = await createPhoneWithFailedEntry();
 
-        await phone.restart();
+        await phone.restartApp();
 
         expect(phone.readyPhotos).toHaveLength(1);
     });
@@ -153,7 +153,7 @@ describe('the stall timeout', () => {
         const phone = new UploadQueueHarness();
         phone.services.photoFiles.uploadMode = { type: 'slow', durationMs: 5 * MINUTE_MS };
 
-        await phone.capture();
+        await phone.capturePhoto();
         await advanceTime(5 * MINUTE_MS);
 
         expect(phone.acknowledgedPhotos).toHaveLength(1);
@@ -164,7 +164,7 @@ describe('the stall timeout', () => {
         const phone = new UploadQueueHarness();
         phone.services.photoFiles.uploadMode = { type: 'stalled' };
 
-        await phone.capture();
+        await phone.capturePhoto();
         await advanceTime(STALL_TIMEOUT_MS);
 
         expect(phone.entries).toMatchObject([{ status: 'queued', attempts: 1, lastError: 'network' }]);
@@ -174,7 +174,7 @@ describe('the stall timeout', () => {
         const phone = new UploadQueueHarness();
         phone.services.photoFiles.uploadMode = { type: 'stalled', fraction: 1 };
 
-        await phone.capture();
+        await phone.capturePhoto();
         await advanceTime(REPLY_TIMEOUT_MS - SECOND_MS);
 
         expect(phone.requestCount).toBe(1);
@@ -183,7 +183,7 @@ describe('the stall timeout', () => {
     test('does not count time in the background', async () => {
         const phone = new UploadQueueHarness();
         phone.services.photoFiles.uploadMode = { type: 'stalled' };
-        await phone.capture();
+        await phone.capturePhoto();
 
         await setAppState('background');
         await advanceTime(10 * MINUTE_MS);
@@ -197,8 +197,8 @@ describe('the stall timeout', () => {
 test('going to the background hands every queued photo to the system', async () => {
     const phone = new UploadQueueHarness();
     phone.services.photoFiles.uploadMode = { type: 'stalled' };
-    await phone.capture(0);
-    await phone.capture(1);
+    await phone.capturePhoto(0);
+    await phone.capturePhoto(1);
 
     await setAppState('background');
 

@@ -45,7 +45,7 @@ export class UploadQueue {
     }
 
     /** Works through the entries until the returned function is called. */
-    start(): Unsubscribe {
+    startProcessing(): Unsubscribe {
         const appStateSubscription = AppState.addEventListener('change', (state) => this.handleAppState(state));
         const unsubscribeFromConnectivity = this.options.connectivity.store.subscribe(
             ({ isOnline }) => isOnline && this.updateAllEntries(restartEntry),
@@ -63,7 +63,7 @@ export class UploadQueue {
     }
 
     /** Takes over the file at `uri` and replaces the task's earlier entry. On rejection, both are untouched. */
-    async enqueue(target: UploadTarget, uri: string): Promise<void> {
+    async enqueueUpload(target: UploadTarget, uri: string): Promise<void> {
         const { services, serverClock } = this.options;
         const id = services.createUuid();
         const capturedAt = new Date(serverClock.getNow()).toISOString();
@@ -75,16 +75,16 @@ export class UploadQueue {
         this.replaceEntries(({ taskId }) => taskId === target.taskId, [entry]);
     }
 
-    retry(id: string): void {
+    retryUpload(id: string): void {
         this.store.updateEntry(id, restartEntry);
         this.processEntries();
     }
 
-    discard(id: string): void {
+    discardUpload(id: string): void {
         this.replaceEntries((entry) => entry.id === id, []);
     }
 
-    discardAll(): void {
+    discardAllUploads(): void {
         this.replaceEntries(() => true, []);
     }
 
@@ -94,7 +94,7 @@ export class UploadQueue {
             const task = event.tasks.find(({ id }) => id === entry.taskId);
             if (task?.ownPhoto?.uploadId === entry.id) {
                 // The reply was lost, or the system finished the upload after the process had ended.
-                void this.acknowledge(entry, task.ownPhoto);
+                void this.acknowledgeEntry(entry, task.ownPhoto);
             } else if (task) {
                 this.store.updateEntry(entry.id, (current) => applyTask(current, task));
             }
@@ -112,7 +112,7 @@ export class UploadQueue {
             this.updateAllEntries(restartEntry);
         } else if (appState === 'background') {
             // A suspended app starts nothing. iOS finishes the requests that it has been given, also after an outage.
-            selectQueuedEntries(this.entries).forEach((entry) => void this.send(entry));
+            selectQueuedEntries(this.entries).forEach((entry) => void this.uploadEntry(entry));
         }
     }
 
@@ -151,7 +151,7 @@ export class UploadQueue {
         }
         const preparingEntry = this.entries.find(({ status }) => status === 'preparing');
         if (preparingEntry && !this.isResizing) {
-            void this.resize(preparingEntry);
+            void this.resizeEntry(preparingEntry);
         }
         if (this.requestsById.size > 0 || !this.options.connectivity.store.getState().isOnline) {
             return;
@@ -160,13 +160,13 @@ export class UploadQueue {
         const nextEntry = selectNextEntry(this.entries, now);
         const retryAt = getNextRetryAt(this.entries);
         if (nextEntry) {
-            void this.send(nextEntry);
+            void this.uploadEntry(nextEntry);
         } else if (retryAt !== null) {
             this.retryTimer = setTimeout(() => this.processEntries(), retryAt - now);
         }
     }
 
-    private async resize(entry: UploadEntry): Promise<void> {
+    private async resizeEntry(entry: UploadEntry): Promise<void> {
         this.isResizing = true;
         const result = await resizeEntryFile(this.options.services, entry);
         this.isResizing = false;
@@ -189,7 +189,7 @@ export class UploadQueue {
         this.processEntries();
     }
 
-    private async send(entry: UploadEntry): Promise<void> {
+    private async uploadEntry(entry: UploadEntry): Promise<void> {
         const { id } = entry;
         const { appStateChangeCount } = this;
         const controller = new AbortController();
@@ -207,7 +207,7 @@ export class UploadQueue {
             return;
         }
         if (result.type === 'acknowledged') {
-            return this.acknowledge(entry, result.photo);
+            return this.acknowledgeEntry(entry, result.photo);
         }
 
         this.requestsById.delete(id);
@@ -222,7 +222,7 @@ export class UploadQueue {
         this.processEntries();
     }
 
-    private async acknowledge({ id, fileName }: UploadEntry, photo: Photo): Promise<void> {
+    private async acknowledgeEntry({ id, fileName }: UploadEntry, photo: Photo): Promise<void> {
         // The upload's reply and a refetch of the event can both report the photo.
         if (this.acknowledgedIds.has(id)) {
             return;
@@ -232,7 +232,7 @@ export class UploadQueue {
         this.store.updateEntry(id, markUploading);
         await this.options.onAcknowledged(photo, this.options.services.photoFiles.getFileUri(fileName));
         if (this.isRunning) {
-            this.discard(id);
+            this.discardUpload(id);
         }
     }
 }

@@ -54,7 +54,7 @@ export function UploadQueueProvider({ children }: { children: ReactNode }) {
             }),
     );
 
-    useEffect(() => (token === null ? undefined : queue.start()), [queue, token]);
+    useEffect(() => (token === null ? undefined : queue.startProcessing()), [queue, token]);
 
     return <UploadQueueContext value={queue}>{children}</UploadQueueContext>;
 }
@@ -81,5 +81,5 @@ export function useIsUploadQueuePersisted(): boolean {
 
 export function useDiscardAllUploads(): () => void {
     const queue = useUploadQueue();
-    return () => queue.discardAll();
+    return () => queue.discardAllUploads();
 }

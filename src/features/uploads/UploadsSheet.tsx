@@ -42,7 +42,7 @@ export function UploadsSheet({ visible, entries, onClose }: UploadsSheetProps) {
                 <Button
                     variant='danger'
                     label={t('uploads.discardConfirm')}
-                    onPress={() => queue.discard(entryToDiscard.id)}
+                    onPress={() => queue.discardUpload(entryToDiscard.id)}
                 />
                 <Button variant='ghost' label={t('common.cancel')} onPress={() => setDiscardId(null)} />
             </Sheet>

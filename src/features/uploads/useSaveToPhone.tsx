@@ -8,7 +8,7 @@ import { PermissionSheet } from '../camera/PermissionSheet';
 import { isDiskFull } from './resizeEntryFile';
 
 export interface SaveToPhone {
-    save(): void;
+    savePhoto(): void;
     isSaving: boolean;
     isSaved: boolean;
     /** The error and the permission sheet. Inline, because an open sheet would cover a toast. */
@@ -49,5 +49,10 @@ export function useSaveToPhone(uri: string): SaveToPhone {
         </>
     );
 
-    return { save: () => mutation.mutate(), isSaving: mutation.isPending, isSaved: mutation.data === true, feedback };
+    return {
+        savePhoto: () => mutation.mutate(),
+        isSaving: mutation.isPending,
+        isSaved: mutation.data === true,
+        feedback,
+    };
 }

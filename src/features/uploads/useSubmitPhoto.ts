@@ -28,7 +28,7 @@ export function useSubmitPhoto(): (target: UploadTarget, uri: string) => Promise
                 return { isQueued: false, errorMessage: t('errors.task_closed') };
             }
             try {
-                await queue.enqueue(target, uri);
+                await queue.enqueueUpload(target, uri);
                 return { isQueued: true };
             } catch {
                 const errorMessage = t(`uploads.reasons.${isDiskFull(photoFiles) ? 'disk_full' : 'unreadable_file'}`);

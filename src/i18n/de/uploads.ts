@@ -33,7 +33,7 @@ export const uploads: Messages['uploads'] = {
         failed: { one: '1 Foto ist nicht angekommen', other: '%{count} Fotos sind nicht angekommen' },
         message: { one: 'Es ist auf diesem Handy gesichert.', other: 'Sie sind auf diesem Handy gesichert.' },
     },
-    saveToPhone: 'Aufs Handy speichern',
+    saveToPhone: 'Foto speichern',
     saved: 'Gespeichert',
     saveError: 'Das Foto ließ sich nicht speichern. Versuch es bitte noch einmal.',
     saveDeniedTitle: 'Speichern erlauben',

@@ -2,6 +2,7 @@ export const tasks = {
     sections: { open: 'Open now', upcoming: 'Coming up', closed: 'Closed' },
     doneCount: '%{doneCount} of %{taskCount} done',
     openChip: 'Open · %{time} left',
+    closingChip: 'Open · %{time} left',
     upcomingChip: 'Upcoming · in %{time}',
     closedChip: 'Closed',
     startsIn: 'The fun starts in',
