@@ -22,7 +22,8 @@ export function PreviewPager({ ref, initialPage, scrollEnabled = true, style, ch
         callbacks.onPageSelected(index);
     }
 
-    function handlePointerMove({ clientX, clientY, buttons, pointerId, currentTarget }: PointerEvent): void {
+    function handlePointerMove(event: PointerEvent): void {
+        const { clientX, clientY, buttons, pointerId, currentTarget } = event;
         if (!dragStart.current || !scrollEnabled || buttons === 0) {
             return;
         }
@@ -31,8 +32,9 @@ export function PreviewPager({ ref, initialPage, scrollEnabled = true, style, ch
         if (dragPosition === null && Math.abs(distanceX) < Math.max(DRAG_START_DISTANCE, Math.abs(distanceY))) {
             return;
         }
-        // Capturing the pointer keeps the release from pressing the control under it.
+        // A native pager cancels its children's gestures. Here, no further event of the drag reaches them.
         currentTarget.setPointerCapture(pointerId);
+        event.stopPropagation();
         const position = clampPosition(selectedIndex - distanceX / currentTarget.clientWidth);
         setDragPosition(position);
         callbacks.onPageScroll?.(position);
