@@ -68,8 +68,8 @@ def get_expected_errors(operation):
     return expected_errors
 
 
-@pytest.fixture
-def tokens(host, guest, event, create_user, create_guest):
+@pytest.fixture(name="tokens")
+def create_caller_tokens(host, guest, event, create_user, create_guest):
     other_host = create_user("Otto")
     other_host.create_event()
     removed_guest = create_guest("Rudi")

@@ -17,8 +17,8 @@ from tests.support.api import ENDS_AT, NOW, build_event_input, get_ids
 from tests.support.threads import run_concurrently, wait_until
 
 
-@pytest.fixture
-def event(host):
+@pytest.fixture(name="event")
+def create_event_with_ten_tasks(host):
     return host.create_event(tasks=[{"title": "The cake"}] * 10)
 
 

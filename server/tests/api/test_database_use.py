@@ -50,8 +50,8 @@ def terminate_other_connections(database):
     engine.dispose()
 
 
-@pytest.fixture(params=[1, 4], ids=["small event", "large event"])
-def event(request, host, create_user):
+@pytest.fixture(name="event", params=[1, 4], ids=["small event", "large event"])
+def create_populated_event(request, host, create_user):
     """An event with `param` guests and tasks, in which each guest has a rated photo in each task."""
     event = host.create_event(tasks=[{"title": "The cake"}] * request.param)
     for _ in range(request.param):

@@ -7,8 +7,8 @@ from knipsfest.ratings import queue
 from tests.support.api import ENDS_AT, get_ids, get_invalid_fields
 
 
-@pytest.fixture
-def event(host):
+@pytest.fixture(name="event")
+def create_event_with_30_tasks(host):
     return host.create_event(tasks=[{"title": "The cake"}] * 30)
 
 

@@ -22,8 +22,8 @@ SCHEMA = schemathesis.openapi.from_dict(json.loads((SERVER_DIRECTORY / "openapi.
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 
 
-@pytest.fixture
-def event(host):
+@pytest.fixture(name="event")
+def create_event_with_upcoming_task(host):
     return host.create_event(tasks=[{"title": "The cake"}, build_timed_task(4, 6)])
 
 

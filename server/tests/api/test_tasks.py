@@ -15,8 +15,8 @@ from tests.support.api import (
 )
 
 
-@pytest.fixture
-def event(host):
+@pytest.fixture(name="event")
+def create_event_with_upcoming_task(host):
     """A live event whose first task opens later and whose second task is open."""
     return host.create_event(tasks=[{**build_timed_task(4, 6), "hint": "Look up"}, {"title": "The cake"}])
 
