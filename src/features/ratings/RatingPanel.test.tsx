@@ -84,6 +84,16 @@ test('the own photo shows its rating count in place of the stars', async () => {
     expect(screen.queryByRole('radio')).toBeNull();
 });
 
+test('the rating count of the own photo follows live updates', async () => {
+    const fixture = createGalleryFixture(0);
+    const photo = fixture.server.addPhoto({ task: fixture.event.tasks[0], author: fixture.user });
+    await openViewer(fixture, 'Your photo');
+
+    act(() => fixture.server.addRating({ photo }));
+
+    expect(await screen.findByText('1 rating')).toBeOnTheScreen();
+});
+
 test('after the end the average shows in place of the stars', async () => {
     const fixture = createGalleryFixture(0, { status: 'ended' });
     fixture.server.addPhoto({ task: fixture.event.tasks[0], stars: [5, 4] });

@@ -29,7 +29,7 @@ export function RatingPanel({ event, photo, onRate }: RatingPanelProps) {
         return <FinalRating key={photo.id} event={event} photo={photo} />;
     }
     return photo.isOwn ? (
-        <OwnPhotoRating photo={photo} />
+        <OwnPhotoRating event={event} photo={photo} />
     ) : (
         <EditableRating key={photo.id} event={event} photo={photo} onRate={onRate} />
     );
@@ -57,9 +57,10 @@ function EditableRating({ event, photo, onRate }: RatingPanelProps) {
     );
 }
 
-function OwnPhotoRating({ photo }: { photo: Photo }) {
+function OwnPhotoRating({ event, photo }: RatingPanelProps) {
     const { t } = useTranslation();
-    const { ratingCount } = photo;
+    // A new rating refreshes the event, but not the photo lists.
+    const { ratingCount } = event.tasks.find(({ ownPhoto }) => ownPhoto?.id === photo.id)?.ownPhoto ?? photo;
 
     return (
         <PanelLayout hint={t('ratings.ownPhotoHint')}>
