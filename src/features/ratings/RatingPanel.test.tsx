@@ -18,12 +18,16 @@ function getStoredStars(photo) {
 test('stars show before the server has answered', async () => {
     const fixture = createGalleryFixture(1);
     await openViewer(fixture);
-    fixture.server.setMode({ type: 'slow', delayMs: 15_000 }, RATING_REQUEST);
+    let releaseRequests;
+    const release = new Promise((resolve) => (releaseRequests = resolve));
+    const sendRequest = fixture.server.fetch.bind(fixture.server);
+    jest.spyOn(fixture.server, 'fetch').mockImplementation((request) => release.then(() => sendRequest(request)));
 
     pressStars('4 stars');
 
     await screen.findByRole('radio', { name: '4 stars', checked: true });
     expect(getStoredStars(fixture.photos[0])).toEqual([]);
+    await act(async () => releaseRequests());
 });
 
 test('a rating is in the gallery after closing the viewer', async () => {
