@@ -7,13 +7,16 @@ from pydantic import Field, field_validator
 from knipsfest.photos.schemas import PhotoSchema
 from knipsfest.schemas import ApiModel
 
+# The resulting URL must fit `limit_request_line` in deploy/gunicorn.conf.py.
+MAX_EXCLUDED_PHOTO_COUNT = 100
+
 
 class RatingInput(ApiModel):
     stars: int = Field(ge=1, le=5, strict=True)
 
 
 class RatingQueueQuery(ApiModel):
-    excluded_photo_ids: list[UUID] = Field(default_factory=list, max_length=100)
+    excluded_photo_ids: list[UUID] = Field(default_factory=list, max_length=MAX_EXCLUDED_PHOTO_COUNT)
 
     @field_validator("excluded_photo_ids", mode="before")
     @classmethod
