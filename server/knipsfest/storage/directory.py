@@ -27,6 +27,7 @@ class DirectoryStorage:
         try:
             return self._get_path(key).read_bytes()
         except FileNotFoundError as error:
+            self._require_root_directory()
             raise MissingFileError(f"no file has the key {key}") from error
         except OSError as error:
             raise StorageError(f"cannot read {key}: {error}") from error
@@ -34,10 +35,17 @@ class DirectoryStorage:
     def delete_files(self, keys: Iterable[str]) -> None:
         paths = [self._get_path(key) for key in keys]
         _run_operation(f"delete {len(paths)} files", lambda: _unlink_files(paths))
+        self._require_root_directory()
 
     def delete_prefix(self, prefix: str) -> None:
         directory = self._get_path(prefix.removesuffix("/"))
         _run_operation(f"delete prefix {prefix}", lambda: _remove_directory(directory))
+        self._require_root_directory()
+
+    def _require_root_directory(self) -> None:
+        """On an unmounted volume every file looks deleted, although it returns with the volume."""
+        if not self._root_directory.is_dir():
+            raise StorageError(f"storage directory {self._root_directory} does not exist")
 
     def _get_path(self, key: str) -> Path:
         return self._root_directory / validate_key(key)

@@ -64,3 +64,16 @@ def test_write_fails_when_the_root_directory_has_disappeared(tmp_path):
 
     with pytest.raises(StorageError, match="cannot write"):
         photo_storage.write_file("event/a.jpg", b"a")
+
+
+@pytest.mark.parametrize(
+    ("method_name", "argument"),
+    [("read_file", "event/a.jpg"), ("delete_files", ["event/a.jpg"]), ("delete_prefix", "event")],
+)
+def test_unmounted_volume_is_an_outage_and_not_a_missing_file(tmp_path, method_name, argument):
+    photo_storage = DirectoryStorage(tmp_path / "volume")
+    photo_storage.write_file("event/a.jpg", b"a")
+    (tmp_path / "volume").rename(tmp_path / "unmounted")
+
+    with pytest.raises(StorageError, match=r"storage directory .* does not exist"):
+        getattr(photo_storage, method_name)(argument)
