@@ -2,6 +2,7 @@ import type { InfiniteData, Query, QueryCacheNotifyEvent, QueryClient, QueryKey 
 import { AppState } from 'react-native';
 
 import type { KeyValueStorage, Unsubscribe } from '../services/ports';
+import { trySetValue } from '../services/trySetValue';
 import { SECOND_MS } from '../utils/duration';
 
 // TanStack's persister is not used: it cannot write before the app is suspended, it serializes the cache for every
@@ -9,7 +10,7 @@ import { SECOND_MS } from '../utils/duration';
 
 export const QUERY_CACHE_STORAGE_KEY = 'queryCache';
 export const SAVE_DELAY_MS = 10 * SECOND_MS;
-export const MAX_PERSISTED_PAGE_COUNT = 2;
+const MAX_PERSISTED_PAGE_COUNT = 2;
 export const MAX_PERSISTED_CHARACTER_COUNT = 2_000_000;
 
 /** Increase it when cached data changes shape. A cache with another version is discarded. */
@@ -101,11 +102,8 @@ export function startSavingQueryCache(
         }
         clearTimeout(saveTimer);
         saveTimer = undefined;
-        try {
-            storage.set(QUERY_CACHE_STORAGE_KEY, getHeader(ownerId) + serializeQueries(queryClient));
-        } catch {
-            // On a full disk the previous cache stays, and the next change tries again.
-        }
+        // On a full disk the previous cache stays, and the next change tries again.
+        trySetValue(storage, QUERY_CACHE_STORAGE_KEY, getHeader(ownerId) + serializeQueries(queryClient));
     }
 
     if (readOwnCache(storage, ownerId) === undefined) {

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '../services/ports';
+import { trySetValue } from '../services/trySetValue';
 
 const OFFSET_STORAGE_KEY = 'serverClockOffsetMs';
 
@@ -51,11 +52,8 @@ export function createServerClock(storage: KeyValueStorage): ServerClock {
         }
         offsetMs = correctedOffsetMs;
         publishNow();
-        try {
-            storage.set(OFFSET_STORAGE_KEY, String(offsetMs));
-        } catch {
-            // A full disk must not fail the request; the next launch corrects the offset again.
-        }
+        // A full disk must not fail the request; the next launch corrects the offset again.
+        trySetValue(storage, OFFSET_STORAGE_KEY, String(offsetMs));
     }
 
     return { getNow, getOffsetMs: () => offsetMs, addSample, publishNow, store };

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { useServices } from '../services/ServicesContext';
+import { trySetValue } from '../services/trySetValue';
 import { createFormatters } from './formatters';
 import { createTranslate, selectLocale, type Locale } from './translate';
 import { LocaleContext, type Translation } from './useTranslation';
@@ -19,7 +20,7 @@ export function LocaleProvider({ children }: { children: ReactNode }) {
 
         function setLocale(nextLocale: Locale) {
             setLocaleState(nextLocale);
-            keyValueStorage.set(LOCALE_STORAGE_KEY, nextLocale);
+            trySetValue(keyValueStorage, LOCALE_STORAGE_KEY, nextLocale);
         }
 
         return { t, locale, setLocale, ...createFormatters(locale, t) };

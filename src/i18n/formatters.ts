@@ -48,9 +48,17 @@ export function createFormatters(locale: Locale, t: Translate): Formatters {
     const formats = DATE_FORMATS[locale];
     const numberFormat = new Intl.NumberFormat(locale);
     const averageFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
-    const formatPattern = (instant: Instant, pattern: string) => format(instant, pattern, { locale: formats.locale });
-    const formatTime = (instant: Instant) => formatPattern(instant, 'HH:mm');
-    const formatDate = (instant: Instant) => formatPattern(instant, formats.date);
+    function formatPattern(instant: Instant, pattern: string): string {
+        return format(instant, pattern, { locale: formats.locale });
+    }
+
+    function formatTime(instant: Instant): string {
+        return formatPattern(instant, 'HH:mm');
+    }
+
+    function formatDate(instant: Instant): string {
+        return formatPattern(instant, formats.date);
+    }
 
     function formatDateTime(instant: Instant, now?: number): string {
         const dayKey = now === undefined ? undefined : RELATIVE_DAY_KEYS[differenceInCalendarDays(instant, now) + 1];

@@ -17,7 +17,7 @@ import {
 } from './accessCache';
 import { getEventExitKey } from './accessQueries';
 import { dropNewlyExpiredEvents } from './expiredEventCache';
-import { useClearCachedMedia } from './useClearCachedMedia';
+import { useDeleteEventFiles } from './useDeleteEventFiles';
 
 /** Drops what the phone holds of an event as soon as the user may no longer see it. */
 export function AccessMonitor() {
@@ -30,7 +30,7 @@ export function AccessMonitor() {
 
 function useRefusedQueryMonitor() {
     const queryClient = useQueryClient();
-    const clearCachedMedia = useClearCachedMedia();
+    const deleteEventFiles = useDeleteEventFiles();
 
     useEffect(
         () =>
@@ -46,10 +46,10 @@ function useRefusedQueryMonitor() {
                 // The live update about the user's own exit can arrive before the reply, which then records the loss.
                 if (queryClient.isMutating({ mutationKey: getEventExitKey(eventId) }) === 0) {
                     recordAccessLoss(queryClient, eventId, reason);
-                    clearCachedMedia();
+                    deleteEventFiles([eventId]);
                 }
             }),
-        [queryClient, clearCachedMedia],
+        [queryClient, deleteEventFiles],
     );
 }
 
@@ -96,15 +96,16 @@ function useEventListMonitor() {
 /** Follows the clock alone, so photos also expire offline. */
 function useExpiryMonitor() {
     const queryClient = useQueryClient();
-    const clearCachedMedia = useClearCachedMedia();
+    const deleteEventFiles = useDeleteEventFiles();
     const { data: events } = useEvents();
     const expiredEventIds = useClockValue((now) =>
         events?.filter((event) => getEventStatus(event, now) === 'purged').map(({ id }) => id),
     );
 
     useEffect(() => {
-        if (expiredEventIds && dropNewlyExpiredEvents(queryClient, expiredEventIds)) {
-            clearCachedMedia();
+        const droppedEventIds = expiredEventIds ? dropNewlyExpiredEvents(queryClient, expiredEventIds) : [];
+        if (droppedEventIds.length > 0) {
+            deleteEventFiles(droppedEventIds);
         }
-    }, [queryClient, clearCachedMedia, expiredEventIds]);
+    }, [queryClient, deleteEventFiles, expiredEventIds]);
 }

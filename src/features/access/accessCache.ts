@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode } from '../../api/errors';
 import { EVENT_LIST_KEY, getEventKey, getEventScopeKey } from '../../api/queryKeys';
+import { restartRunningQueries } from '../../api/restartRunningQueries';
 import type { Event } from '../../api/types';
 
 /** Client state. It lives in the query cache, so it is saved and discarded together with the events it describes. */
@@ -41,8 +42,7 @@ export function recordAccessLoss(queryClient: QueryClient, eventId: string, reas
     queryClient.removeQueries({ queryKey, predicate: (query) => query.state.data !== undefined });
 
     queryClient.setQueryData<Event[]>(EVENT_LIST_KEY, (events) => events?.filter(({ id }) => id !== eventId));
-    // Supersedes a list request in flight, whose reply may still contain the event.
-    void queryClient.invalidateQueries({ queryKey: EVENT_LIST_KEY, fetchStatus: 'fetching' });
+    restartRunningQueries(queryClient, EVENT_LIST_KEY);
 }
 
 export function dismissAccessLoss(queryClient: QueryClient, eventId: string) {

@@ -9,7 +9,7 @@ import {
     type AccessLoss,
     type AccessLossReason,
 } from './accessCache';
-import { useClearCachedMedia } from './useClearCachedMedia';
+import { useDeleteEventFiles } from './useDeleteEventFiles';
 
 export interface UnavailableEvent {
     id: string;
@@ -51,7 +51,7 @@ export function getEventExitKey(eventId: string) {
 /** Leaves or deletes an event. The user asked for this loss of access, so Home shows no row for it. */
 export function useEventExit({ eventId, reason, sendRequest, onExited }: EventExitOptions) {
     const queryClient = useQueryClient();
-    const clearCachedMedia = useClearCachedMedia();
+    const deleteEventFiles = useDeleteEventFiles();
 
     return useMutation({
         mutationKey: getEventExitKey(eventId),
@@ -68,7 +68,7 @@ export function useEventExit({ eventId, reason, sendRequest, onExited }: EventEx
         onSuccess: () => {
             recordAccessLoss(queryClient, eventId, reason);
             dismissAccessLoss(queryClient, eventId);
-            clearCachedMedia();
+            deleteEventFiles([eventId]);
             onExited();
         },
     });

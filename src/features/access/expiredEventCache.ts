@@ -21,11 +21,11 @@ function dropEventPhotos(queryClient: QueryClient, eventId: string) {
     );
 }
 
-/** Drops all but the event itself for each of `expiredEventIds` that is new. Returns whether there was one. */
-export function dropNewlyExpiredEvents(queryClient: QueryClient, expiredEventIds: string[]): boolean {
+/** Drops all but the event itself for each of `expiredEventIds` that is new. Returns those ids. */
+export function dropNewlyExpiredEvents(queryClient: QueryClient, expiredEventIds: string[]): string[] {
     const previousEventIds = queryClient.getQueryData<string[]>(EXPIRED_EVENT_IDS_KEY) ?? [];
     const newEventIds = expiredEventIds.filter((eventId) => !previousEventIds.includes(eventId));
     newEventIds.forEach((eventId) => dropEventPhotos(queryClient, eventId));
     queryClient.setQueryData(EXPIRED_EVENT_IDS_KEY, expiredEventIds);
-    return newEventIds.length > 0;
+    return newEventIds;
 }

@@ -4,6 +4,7 @@ import { useApi } from '../../api/ApiContext';
 import { getData } from '../../api/client';
 import type { Event, Photo } from '../../api/types';
 import { useServices } from '../../services/ServicesContext';
+import { readEventState, updateEventState } from '../events/eventStorage';
 import { getPhotoFileName } from '../photos/photoFileName';
 import { getPhotoUrl } from '../photos/photoSource';
 import type { PhotoSelection } from './photoSelection';
@@ -21,10 +22,10 @@ export function useLibrarySave(event: Event) {
     const services = useServices();
     const { createSignal, cancelOperation } = useCancellation();
     const [state, setState] = useState<LibrarySaveState | null>(null);
+    // Also kept in memory, so that a retry saves nothing twice when a full disk has refused to store the ids.
+    const [savedPhotoIds] = useState(() => new Set(readEventState(services.keyValueStorage, event.id).savedPhotoIds));
 
     async function startSaving(selection: PhotoSelection, { isRepeat = false } = {}) {
-        const storageKey = `savedPhotoIds:${event.id}`;
-        const savedPhotoIds = new Set<string>(JSON.parse(services.keyValueStorage.get(storageKey) ?? '[]'));
         const signal = createSignal();
 
         async function savePhoto(photo: Photo) {
@@ -36,7 +37,7 @@ export function useLibrarySave(event: Event) {
             try {
                 await services.photoLibrary.savePhoto(uri);
                 savedPhotoIds.add(photo.id);
-                services.keyValueStorage.set(storageKey, JSON.stringify([...savedPhotoIds]));
+                updateEventState(services.keyValueStorage, event.id, { savedPhotoIds: [...savedPhotoIds] });
             } finally {
                 await services.photoFiles.deleteDownload(uri);
             }

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { useConnection } from '../../api/ConnectionProvider';
 import { useServices } from '../../services/ServicesContext';
+import { trySetValue } from '../../services/trySetValue';
 import { createRequiredContext } from '../../utils/createRequiredContext';
 import { useSession } from '../session/SessionProvider';
 import type { TaskDraft } from '../taskEditor/taskDraft';
@@ -48,11 +49,8 @@ export function EventDraftProvider({ children }: { children: ReactNode }) {
             keyValueStorage.remove(DRAFT_STORAGE_KEY);
             return;
         }
-        try {
-            keyValueStorage.set(DRAFT_STORAGE_KEY, JSON.stringify(draft));
-        } catch {
-            // The disk is full. The draft in memory is enough to create the event.
-        }
+        // On a full disk, the draft in memory is enough to create the event.
+        trySetValue(keyValueStorage, DRAFT_STORAGE_KEY, JSON.stringify(draft));
     }, [draft, token, keyValueStorage]);
 
     const state: EventDraftState = {

@@ -11,7 +11,6 @@ import { ExpiryNotice } from '../downloads/ExpiryNotice';
 import { useEventStatus } from '../events/eventStatus';
 import { GalleryTab } from '../photos/GalleryTab';
 import { TasksTab } from '../tasks/TasksTab';
-import { useRefreshAtEventEnd } from '../winners/winnerQueries';
 import { WinnersTab } from '../winners/WinnersTab';
 import { EventHeader } from './EventHeader';
 import { EVENT_TABS, EventTabBar } from './EventTabBar';
@@ -31,7 +30,6 @@ export function EventTabs({ event, initialTab }: EventTabsProps) {
     const [mountedIndexes, setMountedIndexes] = useState([initialIndex]);
     const position = useSharedValue(initialIndex);
     const pager = useRef<PagerHandle>(null);
-    useRefreshAtEventEnd(event);
 
     function mountPage(index: number) {
         setMountedIndexes((indexes) => (indexes.includes(index) ? indexes : [...indexes, index]));

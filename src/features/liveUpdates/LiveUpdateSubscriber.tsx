@@ -8,6 +8,7 @@ import type { Event } from '../../api/types';
 import type { RouteParams } from '../../navigation/types';
 import type { LiveMessage } from '../../services/ports';
 import { useServices } from '../../services/ServicesContext';
+import { useEventEndListener } from '../events/useEventEndListener';
 import { removeCachedPhotos } from '../photos/photoCache';
 import { useSession } from '../session/SessionProvider';
 import { refetchEvent, refetchScopeIfStale, refreshScope } from './refreshQueries';
@@ -35,6 +36,9 @@ export function LiveUpdateSubscriber() {
     const [scheduler] = useState(
         () => new RefreshScheduler((scope, changes) => refreshScope(queryClient, scope, changes)),
     );
+
+    // Photos gain their averages and crowns. Every phone gets here in the same second, so the scheduler spreads them out.
+    useEventEndListener((eventId) => scheduler.addChanges(eventId, ALL_CHANGES));
 
     const handleMessage = useEffectEvent((message: LiveMessage) => {
         const { eventId } = message;

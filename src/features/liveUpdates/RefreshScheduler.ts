@@ -1,8 +1,8 @@
 import type { EventChange } from '../../services/ports';
 import { MINUTE_MS, SECOND_MS } from '../../utils/duration';
 
-export const MIN_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
-export const MAX_REFRESH_INTERVAL_MS = 20 * SECOND_MS;
+const MIN_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+const MAX_REFRESH_INTERVAL_MS = 20 * SECOND_MS;
 
 /** Every member gets a message at the same instant, so even the first refresh is spread out. */
 export const MAX_FIRST_REFRESH_DELAY_MS = 1.5 * SECOND_MS;

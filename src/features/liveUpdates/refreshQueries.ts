@@ -2,12 +2,12 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { EVENT_LIST_KEY, getEventKey, type EventResource } from '../../api/queryKeys';
 import type { EventChange } from '../../services/ports';
-import { refreshNewestPhotos } from '../photos/photoCache';
 import { EVENT_LIST_SCOPE } from './RefreshScheduler';
 
 const AFFECTED_RESOURCES: Record<EventChange, EventResource[]> = {
-    // The end of the event reveals the averages of its photos and empties the rating queue.
-    event: ['detail', 'winners', 'photos', 'ratingQueue'],
+    // The end of the event reveals the averages of its photos and empties the rating queue. The event itself
+    // is not listed, because `refetchEvent` has already requested it.
+    event: ['winners', 'photos', 'ratingQueue'],
     photos: ['detail', 'photos', 'ratingQueue', 'winners', 'memberships', 'statistics', 'reports'],
     ratings: ['detail', 'statistics'],
     memberships: ['detail', 'memberships', 'statistics', 'winners'],
@@ -26,9 +26,7 @@ export function refreshScope(queryClient: QueryClient, scope: string, changes: E
         return;
     }
     for (const resource of new Set(changes.flatMap((change) => AFFECTED_RESOURCES[change]))) {
-        void (resource === 'photos'
-            ? refreshNewestPhotos(queryClient, scope)
-            : queryClient.invalidateQueries({ queryKey: getEventKey(scope, resource) }));
+        void queryClient.invalidateQueries({ queryKey: getEventKey(scope, resource) });
     }
 }
 

@@ -1,8 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../api/ApiContext';
 import { getData } from '../../api/client';
-import { EVENT_LIST_KEY, getEventKey, getEventScopeKey } from '../../api/queryKeys';
+import { getEventKey, getEventScopeKey } from '../../api/queryKeys';
 import type { Photo, Schemas } from '../../api/types';
 import { removeCachedAuthorPhotos, removeCachedPhotos } from '../photos/photoCache';
 
@@ -12,13 +12,21 @@ export type ReportReason = Schemas['ReportReason'];
 
 const BLOCKS_KEY = ['blocks'] as const;
 
+/** The rating queue, the cover photo and the results depend on what a member has hidden, and no live update announces it. */
+function refreshEventScope(queryClient: QueryClient, eventId: string) {
+    void queryClient.invalidateQueries({ queryKey: getEventScopeKey(eventId) });
+}
+
 export function useReportPhoto({ id: photoId, eventId }: Photo) {
     const api = useApi();
     const queryClient = useQueryClient();
     return useMutation({
         mutationFn: (reason: ReportReason) =>
             api.POST('/photos/{photoId}/reports', { params: { path: { photoId } }, body: { reason } }),
-        onSuccess: () => removeCachedPhotos(queryClient, eventId, [photoId]),
+        onSuccess: () => {
+            removeCachedPhotos(queryClient, eventId, [photoId]);
+            refreshEventScope(queryClient, eventId);
+        },
     });
 }
 
@@ -27,7 +35,10 @@ export function useBlockAuthor({ authorMembershipId: membershipId, eventId }: Ph
     const queryClient = useQueryClient();
     return useMutation({
         mutationFn: () => api.PUT('/memberships/{membershipId}/block', { params: { path: { membershipId } } }),
-        onSuccess: () => removeCachedAuthorPhotos(queryClient, eventId, membershipId),
+        onSuccess: () => {
+            removeCachedAuthorPhotos(queryClient, eventId, membershipId);
+            refreshEventScope(queryClient, eventId);
+        },
     });
 }
 
@@ -51,8 +62,7 @@ export function useUnblockMember({ membershipId, eventId }: Block) {
             queryClient.setQueryData<Block[]>(BLOCKS_KEY, (blocks) =>
                 blocks?.filter((block) => block.membershipId !== membershipId),
             );
-            void queryClient.invalidateQueries({ queryKey: getEventScopeKey(eventId) });
-            void queryClient.invalidateQueries({ queryKey: EVENT_LIST_KEY });
+            refreshEventScope(queryClient, eventId);
         },
     });
 }

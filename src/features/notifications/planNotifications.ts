@@ -4,7 +4,7 @@ import type { LocalNotification } from '../../services/ports';
 import { DAY_MS, MINUTE_MS } from '../../utils/duration';
 
 /** iOS keeps 64 scheduled notifications and silently discards the rest. */
-export const MAX_SCHEDULED_COUNT = 60;
+const MAX_SCHEDULED_COUNT = 60;
 
 const EXPIRY_REMINDER_LEAD_MS = 3 * DAY_MS;
 

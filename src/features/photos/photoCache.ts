@@ -1,9 +1,10 @@
 import { replaceEqualDeep, type Query, type QueryClient } from '@tanstack/react-query';
 
 import { EVENT_LIST_KEY, getEventKey, getEventScopeKey } from '../../api/queryKeys';
+import { restartRunningQueries } from '../../api/restartRunningQueries';
 import type { Event, Photo, Task } from '../../api/types';
 import { getPhotoListsKey } from './photoKeys';
-import { findPhoto, isPhoto, mapPhotos, omitListedPhotos } from './photoTraversal';
+import { findPhoto, isPhoto, mapPhotos, omitPhotos } from './photoTraversal';
 
 type PhotoPredicate = (photo: Photo) => boolean;
 
@@ -37,9 +38,9 @@ export function patchCachedPhotos(queryClient: QueryClient, eventId: string, pat
 
 function removeMatchingPhotos(queryClient: QueryClient, eventId: string, isMatch: PhotoPredicate) {
     for (const query of findQueriesWithPhoto(queryClient, eventId, isMatch)) {
-        const data = isPhoto(query.state.data) ? null : omitListedPhotos(query.state.data, isMatch);
+        const data = isPhoto(query.state.data) ? null : omitPhotos(query.state.data, isMatch);
         patchQueryData(query, data);
-        // Only the server knows what takes the place of a cover photo or a winning photo.
+        // Only the server knows what replaces a winning photo or an own photo.
         if (findPhoto(data, isMatch)) {
             void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
         }
@@ -64,6 +65,8 @@ function updateCachedTasks(queryClient: QueryClient, eventId: string, update: (t
         getEventKey(eventId, 'detail'),
         (event) => event && { ...event, tasks: event.tasks.map(update) },
     );
+    // The list's reply is written into the query of each event.
+    restartRunningQueries(queryClient, EVENT_LIST_KEY);
 }
 
 /** Shows an acknowledged upload as the task's own photo, in place of the one that it replaced. */

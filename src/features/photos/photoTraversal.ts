@@ -30,13 +30,20 @@ export function mapPhotos(data: unknown, transform: (photo: Photo) => Photo): un
     return mapChildren(data, (child) => mapPhotos(child, transform));
 }
 
-/** Copies a reply of any shape, without the matching photos that are elements of an array. */
-export function omitListedPhotos(data: unknown, isMatch: (photo: Photo) => boolean): unknown {
+/** Copies a reply of any shape, without the matching photos that are array elements or an event's `coverPhoto`. */
+export function omitPhotos(data: unknown, isMatch: (photo: Photo) => boolean): unknown {
+    function isOmitted(value: unknown): boolean {
+        return isPhoto(value) && isMatch(value);
+    }
+
     if (isPhoto(data)) {
         return data;
     }
-    const remainder = Array.isArray(data) ? data.filter((item) => !(isPhoto(item) && isMatch(item))) : data;
-    return mapChildren(remainder, (child) => omitListedPhotos(child, isMatch));
+    const hasOmittedCover = isObject(data) && 'coverPhoto' in data && isOmitted(data.coverPhoto);
+    const remainder = Array.isArray(data) ? data.filter((item) => !isOmitted(item)) : data;
+    return mapChildren(hasOmittedCover ? { ...data, coverPhoto: null } : remainder, (child) =>
+        omitPhotos(child, isMatch),
+    );
 }
 
 function mapChildren(data: unknown, transform: (child: unknown) => unknown): unknown {

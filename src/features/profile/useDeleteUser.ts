@@ -3,16 +3,17 @@ import { useMutation } from '@tanstack/react-query';
 import { useApi } from '../../api/ApiContext';
 import { hasErrorCode } from '../../api/errors';
 import { useSession } from '../session/SessionProvider';
-import { useDiscardAllUploads } from '../uploads/UploadQueueProvider';
+import { useUploadQueue } from '../uploads/UploadQueueProvider';
 
 /** `onDeleted` runs after the session has ended, when the calling component is gone. */
 export function useDeleteUser(onDeleted: () => void) {
     const api = useApi();
     const { endSession } = useSession();
-    const discardAllUploads = useDiscardAllUploads();
+    const queue = useUploadQueue();
 
     return useMutation({
         mutationFn: async () => {
+            queue.prepareUserDeletion();
             try {
                 await api.DELETE('/me');
             } catch (error) {
@@ -23,7 +24,7 @@ export function useDeleteUser(onDeleted: () => void) {
             }
         },
         onSuccess: async () => {
-            discardAllUploads();
+            queue.completeUserDeletion();
             await endSession();
             onDeleted();
         },

@@ -4,11 +4,13 @@ import { useApi } from '../../api/ApiContext';
 import { getData } from '../../api/client';
 import { getErrorMessage } from '../../api/errorMessage';
 import { hasErrorCode } from '../../api/errors';
-import { getEventKey, getEventScopeKey } from '../../api/queryKeys';
+import { getEventKey } from '../../api/queryKeys';
+import { restartRunningQueries } from '../../api/restartRunningQueries';
 import type { Photo } from '../../api/types';
 import { useShowToast } from '../../components/molecules/Toast';
 import { useTranslation } from '../../i18n/useTranslation';
 import { patchCachedPhotos, removeCachedPhotos } from '../photos/photoCache';
+import { getPhotoListsKey } from '../photos/photoKeys';
 
 const RATING_MUTATION_KEY = ['rating'] as const;
 
@@ -18,8 +20,7 @@ function getRatingMutationKey(photoId: string) {
 
 function storeRating(queryClient: QueryClient, { id, eventId, callerStars, ratingCount }: Photo) {
     patchCachedPhotos(queryClient, eventId, new Map([[id, { callerStars, ratingCount }]]));
-    // A reply that is already on its way may still have the previous stars, so its request starts again.
-    void queryClient.refetchQueries({ queryKey: getEventScopeKey(eventId), type: 'active', fetchStatus: 'fetching' });
+    restartRunningQueries(queryClient, getPhotoListsKey(eventId));
     void queryClient.invalidateQueries({ queryKey: getEventKey(eventId, 'ratingQueue') });
 }
 

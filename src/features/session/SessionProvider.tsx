@@ -5,15 +5,17 @@ import { createApi } from '../../api/client';
 import { useConnection } from '../../api/ConnectionProvider';
 import { QueryProvider } from '../../api/QueryProvider';
 import { UnexpectedError } from '../../components/molecules/UnexpectedError';
+import type { AppServices } from '../../services/ports';
 import { useServices } from '../../services/ServicesContext';
 import { createRequiredContext } from '../../utils/createRequiredContext';
-import { useStoredToken } from './useStoredToken';
+import { removeAllEventStates } from '../events/eventStorage';
+import { useStoredToken, type StoredToken } from './useStoredToken';
 
 export interface Session {
     /** Null before Welcome is completed. */
     token: string | null;
     startSession(token: string): Promise<void>;
-    /** Returns to Welcome and drops the saved server data. The upload queue is kept. */
+    /** Returns to Welcome and drops the saved server data. The upload queue is kept. Never rejects. */
     endSession(): Promise<void>;
 }
 
@@ -24,6 +26,34 @@ const [SessionContext, useSession] = createRequiredContext<Session>('SessionCont
 
 export { useSession };
 
+function createSession(services: AppServices, token: string | null, setToken: StoredToken['setToken']): Session {
+    let hasEnded = false;
+
+    async function startSession(nextToken: string) {
+        await services.tokenStorage.writeToken(nextToken);
+        setToken(nextToken);
+    }
+
+    async function endSession() {
+        // A late 401 for this session must not delete the token of the next one.
+        if (hasEnded) {
+            return;
+        }
+        hasEnded = true;
+        setToken(null);
+        removeAllEventStates(services.keyValueStorage);
+        // The session is over even if a step fails. A token that stays gets a 401 at the next launch, which repeats them.
+        await Promise.allSettled([
+            services.tokenStorage.deleteToken(),
+            services.imageCache.clear(),
+            services.localNotifications.replaceScheduled([]),
+            services.photoFiles.clearDownloads(),
+        ]);
+    }
+
+    return { token, startSession, endSession };
+}
+
 /** Provides the session, and the API client and query cache that belong to it. Remounts `children` when it changes. */
 export function SessionProvider({ children }: { children: ReactNode }) {
     const services = useServices();
@@ -31,31 +61,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     const { state, readToken, setToken } = useStoredToken();
     const token = state.status === 'loaded' ? state.token : null;
 
-    const session = useMemo<Session>(() => {
-        let hasEnded = false;
-
-        async function startSession(nextToken: string) {
-            await services.tokenStorage.writeToken(nextToken);
-            setToken(nextToken);
-        }
-
-        async function endSession() {
-            // A late 401 for this session must not delete the token of the next one.
-            if (hasEnded) {
-                return;
-            }
-            hasEnded = true;
-            setToken(null);
-            await Promise.all([
-                services.tokenStorage.deleteToken(),
-                services.imageCache.clear(),
-                services.localNotifications.replaceScheduled([]),
-                services.photoFiles.clearDownloads(),
-            ]);
-        }
-
-        return { token, startSession, endSession };
-    }, [services, token, setToken]);
+    const session = useMemo(() => createSession(services, token, setToken), [services, token, setToken]);
 
     const api = useMemo(
         () =>

@@ -8,6 +8,7 @@ import { sendEntry, type SendDependencies } from './sendEntry';
 import {
     applyTask,
     getNextRetryAt,
+    markDiscardedWithUser,
     markFailed,
     markInterrupted,
     markRefused,
@@ -84,8 +85,13 @@ export class UploadQueue {
         this.replaceEntries((entry) => entry.id === id, []);
     }
 
-    discardAllUploads(): void {
-        this.replaceEntries(() => true, []);
+    /** Precedes the request that deletes the user: if its reply is lost, only a later 401 tells that it succeeded. */
+    prepareUserDeletion(): void {
+        this.updateAllEntries(markDiscardedWithUser);
+    }
+
+    completeUserDeletion(): void {
+        this.replaceEntries((entry) => entry.isDiscardedWithUser === true, []);
     }
 
     /** Brings the entries in line with `event` as the server returned it. */

@@ -54,7 +54,7 @@ export function UploadQueueProvider({ children }: { children: ReactNode }) {
             }),
     );
 
-    useEffect(() => (token === null ? undefined : queue.startProcessing()), [queue, token]);
+    useEffect(() => (token === null ? queue.completeUserDeletion() : queue.startProcessing()), [queue, token]);
 
     return <UploadQueueContext value={queue}>{children}</UploadQueueContext>;
 }
@@ -77,9 +77,4 @@ export function useUploadPercentage(id: string): number {
 
 export function useIsUploadQueuePersisted(): boolean {
     return useStore(useUploadQueue().store, ({ isPersisted }) => isPersisted);
-}
-
-export function useDiscardAllUploads(): () => void {
-    const queue = useUploadQueue();
-    return () => queue.discardAllUploads();
 }

@@ -2,7 +2,7 @@ import type { Task } from '../../api/types';
 import { MINUTE_MS, SECOND_MS } from '../../utils/duration';
 import type { UploadEntry, UploadErrorCode } from './uploadEntry';
 
-export const RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS, 2 * MINUTE_MS];
+const RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS, 2 * MINUTE_MS];
 
 /** Decoding a huge image can end the process, and must not do so at every launch. */
 const MAX_INTERRUPTED_RESIZE_COUNT = 3;
@@ -26,6 +26,10 @@ export function markFailed(entry: UploadEntry, lastError: UploadErrorCode): Uplo
 
 export function markRefused(entry: UploadEntry, lastError: UploadErrorCode): UploadEntry {
     return { ...entry, status: 'refused', lastError, retryAt: null };
+}
+
+export function markDiscardedWithUser(entry: UploadEntry): UploadEntry {
+    return { ...entry, isDiscardedWithUser: true };
 }
 
 /** Uses the next retry, or marks the entry failed when none is left. */

@@ -29,6 +29,8 @@ export interface UploadEntry extends UploadTarget {
     lastError: UploadErrorCode | null;
     /** The phone's time before which a queued entry is not sent. */
     retryAt: number | null;
+    /** Set once the user has agreed to lose the photo together with their account. */
+    isDiscardedWithUser?: boolean;
 }
 
 export function createEntry(

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '../../services/ports';
+import { trySetValue } from '../../services/trySetValue';
 import type { UploadEntry } from './uploadEntry';
 
 /** A new format gets a new key and migrates from this one, so no version of the app misreads or overwrites another's. */
@@ -32,13 +33,13 @@ export function createUploadStore(storage: KeyValueStorage): UploadStore {
     }));
 
     function writeEntries(entries: UploadEntry[]): boolean {
-        try {
-            storage.set(UPLOAD_QUEUE_STORAGE_KEY, JSON.stringify(entries));
+        if (entries.length === 0) {
+            // Unlike a write, this also succeeds on a full disk, where the stored entries would name deleted files.
+            storage.remove(UPLOAD_QUEUE_STORAGE_KEY);
             return true;
-        } catch {
-            // On a full disk, sending from memory is the photo's best chance. The next change writes again.
-            return false;
         }
+        // On a full disk, sending from memory is the photo's best chance. The next change writes again.
+        return trySetValue(storage, UPLOAD_QUEUE_STORAGE_KEY, JSON.stringify(entries));
     }
 
     function findEntry(id: string): UploadEntry | undefined {

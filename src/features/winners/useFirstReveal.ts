@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useAppNavigation } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
+import { readEventState, updateEventState } from '../events/eventStorage';
 
 /** Opens the reveal the first time that `isReady` holds for an event while its screen is in front. */
 export function useFirstReveal(eventId: string, isReady: boolean) {
@@ -11,16 +12,12 @@ export function useFirstReveal(eventId: string, isReady: boolean) {
     const isFocused = useIsFocused();
 
     useEffect(() => {
-        const storageKey = `revealShown:${eventId}`;
-        if (!isReady || !isFocused || keyValueStorage.get(storageKey) !== undefined) {
+        if (!isReady || !isFocused || readEventState(keyValueStorage, eventId).isRevealShown) {
             return;
         }
-        try {
-            keyValueStorage.set(storageKey, 'true');
-        } catch {
-            // On a full disk the reveal would reopen every time it closes. "Replay" still opens it.
-            return;
+        // On a full disk the reveal would reopen every time it closes. "Replay" still opens it.
+        if (updateEventState(keyValueStorage, eventId, { isRevealShown: true })) {
+            navigation.navigate('Reveal', { eventId });
         }
-        navigation.navigate('Reveal', { eventId });
     }, [eventId, isReady, isFocused, keyValueStorage, navigation]);
 }
