@@ -92,7 +92,7 @@ export function WelcomeScreen() {
 const styles = StyleSheet.create({
     body: { paddingBottom: spacing.sm },
     hero: { flexGrow: 2, alignItems: 'center', justifyContent: 'center' },
-    field: { flexGrow: 1 },
+    field: { flexGrow: 1, paddingTop: spacing.xs },
     storageNote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm - 2 },
     storageText: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { ConfirmSheet } from '../../components/molecules/ConfirmSheet';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -17,16 +17,22 @@ export function DiscardGuard({ hasChanges, title, description, onDiscard }: Disc
     const navigation = useNavigation();
     const isFocused = useIsFocused();
     const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+    const confirmedAction = useRef<NavigationAction | null>(null);
 
     // A covered screen cannot present a sheet, and would block the screen in front without a visible reason.
     usePreventRemove(hasChanges && isFocused, ({ data }) => setBlockedAction(data.action));
 
-    function discardAndLeave() {
+    function confirmDiscard() {
+        confirmedAction.current = blockedAction;
         setBlockedAction(null);
-        if (blockedAction) {
-            navigation.dispatch(blockedAction);
+    }
+
+    // Runs once the sheet is gone, so that the screen is not removed while it presents a modal.
+    function leaveIfConfirmed() {
+        if (confirmedAction.current) {
+            navigation.dispatch(confirmedAction.current);
+            onDiscard?.();
         }
-        onDiscard?.();
     }
 
     return (
@@ -36,7 +42,8 @@ export function DiscardGuard({ hasChanges, title, description, onDiscard }: Disc
             description={description}
             confirmLabel={t('create.discard.confirm')}
             cancelLabel={t('create.keepEditing')}
-            onConfirm={discardAndLeave}
+            onConfirm={confirmDiscard}
+            onClosed={leaveIfConfirmed}
             onClose={() => setBlockedAction(null)}
         />
     );

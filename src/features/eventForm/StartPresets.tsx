@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
         minHeight: MIN_TOUCH_SIZE,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: spacing.sm,
+        paddingHorizontal: spacing.xs,
         borderRadius: radii.sm,
         backgroundColor: withOpacity(colors.secondary, 0.12),
     },

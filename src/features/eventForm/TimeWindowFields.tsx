@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useClockValue } from '../../api/ConnectionProvider';
 import { SpringPressable } from '../../components/atoms/SpringPressable';
 import { Text } from '../../components/atoms/Text';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -35,6 +36,13 @@ export function TimeWindowFields({
     const { locale, formatDate, formatTime, formatDateTime } = useTranslation();
     const { DateTimePicker } = useServices();
     const [editedBoundary, setEditedBoundary] = useState<Boundary | null>(null);
+    const currentYear = useClockValue((now) => new Date(now).getFullYear());
+
+    // The iOS wheel shows no year, so a date in another one would go unnoticed.
+    function formatDateWithYear(instant: number): string {
+        const year = new Date(instant).getFullYear();
+        return year === currentYear ? formatDate(instant) : `${formatDate(instant)} ${year}`;
+    }
 
     function togglePicker(boundary: Boundary) {
         Keyboard.dismiss();
@@ -64,7 +72,7 @@ export function TimeWindowFields({
                             {formatTime(window[boundary])}
                         </Text>
                         <Text variant={variant === 'surface' ? 'label' : 'caption'} color={colors.secondaryText}>
-                            {formatDate(window[boundary])}
+                            {formatDateWithYear(window[boundary])}
                         </Text>
                     </SpringPressable>
                 ))}

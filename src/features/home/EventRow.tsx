@@ -4,7 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useClockValue } from '../../api/ConnectionProvider';
 import type { Event } from '../../api/types';
@@ -22,7 +22,8 @@ export interface EventRowProps {
     onPress(): void;
 }
 
-const PICTURE_SIZE = 64;
+/** A narrower row has a smaller picture and no chevron, so that the times stay on one line. */
+const MIN_WIDTH_FOR_FULL_ROW = 360;
 
 const CHIP_APPEARANCES = {
     upcoming: { icon: Clock, color: colors.warning },
@@ -34,6 +35,8 @@ const CHIP_APPEARANCES = {
 
 export function EventRow({ event, onPress }: EventRowProps) {
     const { t, formatRange } = useTranslation();
+    const isFullRow = useWindowDimensions().width >= MIN_WIDTH_FOR_FULL_ROW;
+    const size = isFullRow ? 64 : 52;
     const { status, dayCount, range } = useClockValue((now) => ({
         status: isExpiring(event, now) ? ('expiring' as const) : getEventStatus(event, now),
         dayCount: getDaysUntilPurge(event, now),
@@ -42,12 +45,18 @@ export function EventRow({ event, onPress }: EventRowProps) {
 
     function renderPicture() {
         if (status === 'purged') {
-            return <IconTile icon={Hourglass} color={colors.mutedText} variant='tinted' size={PICTURE_SIZE} />;
+            return <IconTile icon={Hourglass} color={colors.mutedText} variant='tinted' size={size} />;
         }
         if (event.coverPhoto) {
-            return <PhotoImage photo={event.coverPhoto} variant='thumbnail' style={styles.photo} />;
+            return (
+                <PhotoImage
+                    photo={event.coverPhoto}
+                    variant='thumbnail'
+                    style={[styles.photo, { width: size, height: size }]}
+                />
+            );
         }
-        return <IconTile icon={PartyPopper} color={getAccentColor(event.name)} size={PICTURE_SIZE} />;
+        return <IconTile icon={PartyPopper} color={getAccentColor(event.name)} size={size} />;
     }
 
     return (
@@ -65,7 +74,7 @@ export function EventRow({ event, onPress }: EventRowProps) {
                     {event.role === 'host' && <Chip label={t('common.host')} color={colors.violet} />}
                 </View>
             </View>
-            <ChevronRight size={20} color={colors.mutedText} />
+            {isFullRow && <ChevronRight size={20} color={colors.mutedText} />}
         </Card>
     );
 }
@@ -78,7 +87,7 @@ const styles = StyleSheet.create({
         padding: spacing.md + 2,
         paddingRight: spacing.sm,
     },
-    photo: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.md },
+    photo: { borderRadius: radii.md },
     texts: { flex: 1 },
     chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2, marginTop: spacing.xs + 2 },
 });

@@ -37,7 +37,12 @@ export function LiveEventCard({ event, onPress }: LiveEventCardProps) {
                 {event.coverPhoto ? (
                     <PhotoImage photo={event.coverPhoto} variant='medium' style={StyleSheet.absoluteFill} />
                 ) : (
-                    <LinearGradient colors={PLACEHOLDER_COLORS} start={{ x: 0, y: 0 }} style={styles.placeholder}>
+                    <LinearGradient
+                        colors={PLACEHOLDER_COLORS}
+                        start={{ x: 0, y: 0 }}
+                        end={{ x: 1, y: 1 }}
+                        style={styles.placeholder}
+                    >
                         <Camera size={84} strokeWidth={1.5} color={withOpacity(colors.background, 0.55)} />
                     </LinearGradient>
                 )}

@@ -21,7 +21,7 @@ export interface ScannerViewfinderProps {
 
 const FOREIGN_CODE_MESSAGE_MS = 3_000;
 const CORNER_ROTATIONS = ['0deg', '90deg', '180deg', '270deg'];
-const SCRIM_COLOR = withOpacity(colors.black, 0.62);
+const SCRIM_COLOR = withOpacity(colors.black, 0.7);
 
 export function ScannerViewfinder({ onCodeScanned, onCameraError, onEnterCode }: ScannerViewfinderProps) {
     const { t } = useTranslation();
@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
         borderLeftWidth: 6,
         borderTopLeftRadius: spacing.lg,
     },
-    bottom: { flex: 3.4, justifyContent: 'space-between' },
+    bottom: { flex: 2.8, justifyContent: 'space-between' },
     message: { paddingHorizontal: spacing.xxl, paddingTop: spacing.xl },
 });

@@ -11,6 +11,9 @@ export interface PartyIllustrationProps {
     pictureSize: number;
 }
 
+/** The picture size for which the confetti is dimensioned. */
+const FULL_PICTURE_SIZE = 120;
+
 const CONFETTI = [
     { left: '1%', top: '8%', width: 7, rotate: '0deg', color: colors.primary },
     { left: '25%', top: '4%', width: 7, rotate: '0deg', color: colors.gold },
@@ -22,6 +25,8 @@ const CONFETTI = [
 
 /** One print for each task category, with a crown on the middle one. */
 export function PartyIllustration({ pictureSize }: PartyIllustrationProps) {
+    const confettiScale = pictureSize / FULL_PICTURE_SIZE;
+
     function renderPicture(category: Task['category']) {
         return <IconTile {...getTaskAppearance(category)} size={pictureSize} borderRadius={0} />;
     }
@@ -31,7 +36,11 @@ export function PartyIllustration({ pictureSize }: PartyIllustrationProps) {
             {CONFETTI.map(({ rotate, color, ...frame }) => (
                 <View
                     key={frame.left}
-                    style={[styles.confetti, frame, { backgroundColor: color, transform: [{ rotate }] }]}
+                    style={[
+                        styles.confetti,
+                        frame,
+                        { backgroundColor: color, transform: [{ rotate }, { scale: confettiScale }] },
+                    ]}
                 />
             ))}
             <PrintFan

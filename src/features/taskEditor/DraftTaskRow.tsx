@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/molecules/Card';
 import { useTranslation } from '../../i18n/useTranslation';
-import { colors, spacing } from '../../theme';
+import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { TimeWindow } from '../eventForm/timeWindow';
 import { CustomTimeSwitch } from './CustomTimeSwitch';
 import { CustomWindowFields } from './CustomWindowFields';
@@ -19,8 +19,9 @@ export interface DraftTaskRowProps {
     onDelete(): void;
 }
 
-/** Below this width, or with larger text, the switch would leave too little room for the title beside it. */
+/** On a narrow screen, with large text or with a long title, the switch goes below the title. */
 const MIN_WIDTH_FOR_ONE_LINE = 370;
+const MAX_TITLE_LENGTH_FOR_ONE_LINE = 32;
 
 /** A task of an event that has not been created yet. */
 export function DraftTaskRow({ task, eventWindow, moves, onChange, onEdit, onDelete }: DraftTaskRowProps) {
@@ -28,7 +29,8 @@ export function DraftTaskRow({ task, eventWindow, moves, onChange, onEdit, onDel
     const { width, fontScale } = useWindowDimensions();
     const { title, customWindow } = task;
     const isExpanded = customWindow !== null;
-    const hasTwoLines = isExpanded || width / fontScale < MIN_WIDTH_FOR_ONE_LINE;
+    const hasTwoLines =
+        isExpanded || width / fontScale < MIN_WIDTH_FOR_ONE_LINE || title.length > MAX_TITLE_LENGTH_FOR_ONE_LINE;
 
     return (
         <Card variant='row' accent={isExpanded ? colors.primary : undefined} style={styles.card}>
@@ -41,7 +43,7 @@ export function DraftTaskRow({ task, eventWindow, moves, onChange, onEdit, onDel
                     isOn={isExpanded}
                     accessibilityLabel={t('create.customTime.labelForTask', { title })}
                     onChange={(isOn) => onChange({ ...task, customWindow: isOn ? eventWindow : null })}
-                    style={styles.switch}
+                    style={[styles.switch, hasTwoLines && !isExpanded && styles.indentedSwitch]}
                 />
             </View>
             {isExpanded && (
@@ -62,5 +64,6 @@ const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'center' },
     fill: { flex: 1 },
     switch: { paddingHorizontal: spacing.md },
+    indentedSwitch: { paddingLeft: MIN_TOUCH_SIZE, marginTop: -spacing.sm },
     fields: { padding: spacing.md, paddingTop: spacing.xs },
 });

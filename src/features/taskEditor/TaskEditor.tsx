@@ -9,7 +9,7 @@ import { Text } from '../../components/atoms/Text';
 import { Notice } from '../../components/molecules/Notice';
 import { ScreenBody } from '../../components/molecules/ScreenBody';
 import { useTranslation } from '../../i18n/useTranslation';
-import { colors, radii, spacing, withOpacity } from '../../theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing, withOpacity } from '../../theme';
 import { MAX_TASK_COUNT, moveTask, type TaskDraft, type Template } from './taskDraft';
 import type { TaskMoves } from './TaskRowTitle';
 import { TemplateLibrary } from './TemplateLibrary';
@@ -87,7 +87,10 @@ export function TaskEditor({
                             rowGap={spacing.sm}
                             overDrag='vertical'
                             dragActivationDelay={0}
-                            activeItemScale={1.03}
+                            // By default a first movement of 5 pt cancels the drag, which a quick pull on the handle exceeds.
+                            dragActivationFailOffset={MIN_TOUCH_SIZE}
+                            activeItemScale={1.04}
+                            inactiveItemOpacity={1}
                             enableActiveItemSnap={false}
                             hapticsEnabled
                             onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && onReorder(data)}

@@ -66,5 +66,11 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    title: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: spacing.sm },
+    title: {
+        flex: 1,
+        minHeight: MIN_TOUCH_SIZE,
+        justifyContent: 'center',
+        paddingVertical: spacing.sm,
+        paddingRight: spacing.xs,
+    },
 });

@@ -20,7 +20,7 @@ export const create: Messages['create'] = {
         when: 'Wann wird gefeiert?',
         starts: 'Beginn',
         ends: 'Ende',
-        presets: { now: 'Jetzt', tonight: 'Heute Abend', tomorrow: 'Morgen', saturday: 'Samstag' },
+        presets: { now: 'Jetzt', tonight: 'Heute', tomorrow: 'Morgen', saturday: 'Samstag' },
         duration: 'Dauer: %{duration}',
         schedule:
             'Bis zum Ende wird geknipst und bewertet. Dann stehen die Gewinner fest, und die Fotos bleiben noch 30 Tage.',
@@ -84,7 +84,8 @@ export const create: Messages['create'] = {
         saved: 'Event gespeichert',
         startsAtOnce: 'Mit dieser Zeit beginnt das Event gleich beim Speichern. Name und Zeiten stehen dann fest.',
         conflictTitle: 'Diese Aufgaben lägen außerhalb des Events',
-        conflictMessage: '%{titles}. Tipp hier, um ihre Zeiten zu ändern.',
+        conflictMessage:
+            '%{titles}. Tipp hier, schalte die eigene Zeit aus oder pass sie an, und speichere dann erneut.',
         offlineReason: 'Zum Speichern brauchst du Empfang.',
     },
     editTasks: {

@@ -23,7 +23,7 @@ export const invitations: Messages['invitations'] = {
         headline: 'Foto-Challenge',
         scanStep: 'QR-Code scannen und Knipsfest öffnen.',
         snapStep: 'Aufgabe aussuchen und losknipsen.',
-        rateStep: 'Sterne vergeben. Die besten Fotos gewinnen!',
+        rateStep: 'Bewerten. Die besten Fotos gewinnen!',
         tasksHeading: 'Kriegst du das vor die Linse?',
         moreTasks: { one: 'und 1 weitere Aufgabe', other: 'und %{count} weitere Aufgaben' },
     },

@@ -7,7 +7,7 @@ export const session: Messages['session'] = {
     nicknameLabel: 'Wie sollen wir dich nennen?',
     nicknamePlaceholder: 'Dein Spitzname',
     nicknameHint: 'Mindestens 3 Buchstaben.',
-    welcomeHint: 'Mindestens 3 Buchstaben. Kein Konto, kein Passwort.',
+    welcomeHint: 'Ab 3 Buchstaben. Ohne Konto und Passwort.',
     nicknameErrors: {
         tooShort: 'Dein Spitzname braucht mindestens 3 Buchstaben.',
         tooLong: 'Dein Spitzname darf höchstens %{max} Zeichen haben.',
@@ -15,5 +15,5 @@ export const session: Messages['session'] = {
     },
     legalConsent: 'Mit „Weiter“ akzeptierst du die Bedingungen.',
     legalPages: { terms: 'Bedingungen', privacy: 'Datenschutz', imprint: 'Impressum' },
-    storageNote: 'In Deutschland gespeichert · nur für Gäste',
+    storageNote: 'Server in Deutschland · nur für Gäste',
 };

@@ -18,7 +18,7 @@ export const create = {
         when: 'When is it?',
         starts: 'Starts',
         ends: 'Ends',
-        presets: { now: 'Right now', tonight: 'Tonight', tomorrow: 'Tomorrow', saturday: 'Saturday' },
+        presets: { now: 'Now', tonight: 'Tonight', tomorrow: 'Tomorrow', saturday: 'Saturday' },
         duration: 'Runs for %{duration}',
         schedule:
             'Guests take and rate photos until the end. Then the winners are revealed, and the photos stay for 30 days.',
@@ -82,7 +82,7 @@ export const create = {
         saved: 'Event updated',
         startsAtOnce: 'With this time the event starts as soon as you save. Its name and times are then locked.',
         conflictTitle: 'These tasks would fall outside the event',
-        conflictMessage: '%{titles}. Tap to change their custom time.',
+        conflictMessage: '%{titles}. Tap to turn off or adjust the custom time, then save again.',
         offlineReason: 'Saving changes needs a connection.',
     },
     editTasks: {
