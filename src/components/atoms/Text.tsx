@@ -4,7 +4,8 @@ import { colors, textStyles } from '../../theme';
 
 export type TextVariant = keyof typeof textStyles;
 
-export interface TextProps extends NativeTextProps {
+// With a fixed line height, `adjustsFontSizeToFit` shrinks text to 4 pt on iOS whenever its frame is rounded down.
+export interface TextProps extends Omit<NativeTextProps, 'adjustsFontSizeToFit'> {
     variant?: TextVariant;
     color?: string;
     align?: 'left' | 'center' | 'right';
@@ -22,6 +23,9 @@ const MAX_FONT_SCALES: Record<TextVariant, number> = {
     body: 2,
     caption: 2,
 };
+
+/** The `maxFontSizeMultiplier` of a single line in a narrow column, such as a tab's label. */
+export const NARROW_COLUMN_MAX_FONT_SCALE = 1.2;
 
 export function Text({ variant = 'body', color = colors.text, align, style, ...props }: TextProps) {
     return (

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { SpringPressable } from '../../components/atoms/SpringPressable';
-import { Text } from '../../components/atoms/Text';
+import { NARROW_COLUMN_MAX_FONT_SCALE, Text } from '../../components/atoms/Text';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { EventTab } from '../../navigation/types';
 import { colors, MIN_TOUCH_SIZE, radii, spacing, withOpacity } from '../../theme';
@@ -51,7 +51,12 @@ export function EventTabBar({ selectedIndex, position, onSelect }: EventTabBarPr
                             style={styles.tab}
                         >
                             {tabWidth >= MIN_TAB_WIDTH_WITH_ICON * fontScale && <Icon size={17} color={color} />}
-                            <Text variant='label' color={color} numberOfLines={1} adjustsFontSizeToFit>
+                            <Text
+                                variant='label'
+                                color={color}
+                                numberOfLines={1}
+                                maxFontSizeMultiplier={NARROW_COLUMN_MAX_FONT_SCALE}
+                            >
                                 {t(`event.tabs.${tab}`)}
                             </Text>
                         </SpringPressable>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Event } from '../../api/types';
-import { Text } from '../../components/atoms/Text';
+import { NARROW_COLUMN_MAX_FONT_SCALE, Text } from '../../components/atoms/Text';
 import { Card } from '../../components/molecules/Card';
 import { useTranslation } from '../../i18n/useTranslation';
 import { colors, spacing } from '../../theme';
@@ -25,7 +25,13 @@ export function StatisticTiles({ event }: StatisticTilesProps) {
             {tiles.map(({ name, count, color }) => (
                 <Card key={name} variant='row' style={styles.tile}>
                     <View accessible style={styles.texts}>
-                        <Text variant='title' color={color} align='center' numberOfLines={1} adjustsFontSizeToFit>
+                        <Text
+                            variant='title'
+                            color={color}
+                            align='center'
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={NARROW_COLUMN_MAX_FONT_SCALE}
+                        >
                             {count === undefined ? '–' : formatNumber(count)}
                         </Text>
                         <Text
@@ -33,7 +39,7 @@ export function StatisticTiles({ event }: StatisticTilesProps) {
                             color={colors.secondaryText}
                             align='center'
                             numberOfLines={1}
-                            adjustsFontSizeToFit
+                            maxFontSizeMultiplier={NARROW_COLUMN_MAX_FONT_SCALE}
                         >
                             {t(`settings.statistics.${name}`, { count: count ?? 0 })}
                         </Text>
