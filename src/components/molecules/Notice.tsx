@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, MIN_TOUCH_SIZE, radii, spacing, withOpacity } from '../../theme';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import { SpringPressable } from '../atoms/SpringPressable';
 import { Text } from '../atoms/Text';
 
@@ -20,6 +21,7 @@ const TONE_COLORS = { info: colors.secondary, warning: colors.warning, error: co
 
 /** An inline message, which may lead somewhere. */
 export function Notice({ message, title, tone = 'info', icon, onPress }: NoticeProps) {
+    useAnnouncement(tone === 'info' ? undefined : (title ?? message));
     const color = TONE_COLORS[tone];
     const Icon = icon ?? (tone === 'info' ? Info : CircleAlert);
     const noticeStyle = [
@@ -42,7 +44,7 @@ export function Notice({ message, title, tone = 'info', icon, onPress }: NoticeP
 
     if (!onPress) {
         return (
-            <View accessible role={tone === 'error' ? 'alert' : undefined} aria-live='polite' style={noticeStyle}>
+            <View accessible role={tone === 'error' ? 'alert' : undefined} style={noticeStyle}>
                 {content}
             </View>
         );

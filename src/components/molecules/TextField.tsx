@@ -3,6 +3,7 @@ import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, fontFamilies, radii, spacing } from '../../theme';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import { SectionLabel } from '../atoms/SectionLabel';
 import { Text } from '../atoms/Text';
 
@@ -20,6 +21,7 @@ export function TextField({ label, hint, errorMessage, isValid = false, onBlur, 
     const [isFocused, setIsFocused] = useState(false);
     const hasError = errorMessage !== undefined;
     const message = errorMessage ?? hint;
+    useAnnouncement(errorMessage);
 
     return (
         <View style={styles.field}>
@@ -44,7 +46,7 @@ export function TextField({ label, hint, errorMessage, isValid = false, onBlur, 
                 {isValid && <CircleCheck size={22} color={colors.success} />}
             </View>
             {message !== undefined && (
-                <Text aria-live='polite' variant='caption' color={hasError ? colors.errorText : colors.secondaryText}>
+                <Text variant='caption' color={hasError ? colors.errorText : colors.secondaryText}>
                     {message}
                 </Text>
             )}

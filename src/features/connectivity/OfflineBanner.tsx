@@ -7,12 +7,14 @@ import { useIsOnline } from '../../api/ConnectionProvider';
 import { Text } from '../../components/atoms/Text';
 import { useTranslation } from '../../i18n/useTranslation';
 import { colors, spacing } from '../../theme';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 
 /** Shows the banner above `children` while offline. The banner then clears the status bar in their place. */
 export function OfflineBanner({ children }: { children: ReactNode }) {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
     const isOnline = useIsOnline();
+    useAnnouncement(isOnline ? undefined : t('common.offlineBanner'));
 
     return (
         <>

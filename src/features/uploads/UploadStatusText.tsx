@@ -23,7 +23,7 @@ export function UploadStatusText({ entry }: UploadStatusTextProps) {
                 {label}
             </Text>
             {explanation !== null && (
-                <Text variant='caption' color={colors.secondaryText} aria-live='polite'>
+                <Text variant='caption' color={colors.secondaryText}>
                     {explanation}
                 </Text>
             )}

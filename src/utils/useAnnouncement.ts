@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/**
+ * Has the screen reader speak `message` when it appears or changes. `aria-live` cannot replace this: iOS ignores it, and
+ * so does `Text` on Android.
+ */
+export function useAnnouncement(message: string | undefined): void {
+    useEffect(() => {
+        if (message !== undefined) {
+            AccessibilityInfo.announceForAccessibility(message);
+        }
+    }, [message]);
+}
