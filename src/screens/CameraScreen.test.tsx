@@ -1,12 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressBackButton } from '../../dev/testing';
-import { setUpFakeTime } from '../../dev/testing/fakeTime';
-import { advanceAppTime, createGuestPhone } from '../../dev/testing/tasks';
-import { pressButton } from '../../dev/testing/userActions';
+import { advanceAppTime, createGuestPhone, pressBackButton, pressButton } from '../../dev/testing';
 import { SECOND_MS } from '../utils/duration';
-
-setUpFakeTime();
 
 async function openCamera(phone = createGuestPhone()) {
     await phone.openEvent();
@@ -56,6 +51,16 @@ test('Android’s back button asks before it discards a capture', async () => {
     await pressBackButton();
 
     expect(await screen.findByText('Discard this photo?')).toBeOnTheScreen();
+});
+
+test('Android’s back button closes a screen that covers a capture', async () => {
+    const { services } = await openReview();
+    await act(async () => services.links.openLink('photochallenge://join/ZZZZZZ'));
+    await screen.findByText('Event not found or no longer available');
+
+    await pressBackButton();
+
+    expect(await screen.findByRole('button', { name: 'Use photo' })).toBeOnTheScreen();
 });
 
 test('discarding a capture closes the camera and sends nothing', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import {
     KeyboardAvoidingView,
@@ -22,7 +23,7 @@ export interface SheetProps {
     visible: boolean;
     title: string;
     description?: string;
-    /** Called for a tap outside, a drag down and Android's back button. */
+    /** Called for a tap outside, a drag down, Android's back button, and when another screen opens. */
     onClose(): void;
     /** Called once the sheet is gone. iOS ignores a picker, share sheet or further sheet opened before that. */
     onClosed?(): void;
@@ -34,6 +35,7 @@ const CLOSING_DRAG_DISTANCE = 90;
 
 export function Sheet({ visible, title, description, onClose, onClosed, children }: SheetProps) {
     const { t } = useTranslation();
+    const navigation = useNavigation();
     const insets = useSafeAreaInsets();
     const { height: windowHeight } = useWindowDimensions();
     const [isPresented, setIsPresented] = useState(visible);
@@ -60,6 +62,13 @@ export function Sheet({ visible, title, description, onClose, onClosed, children
         const timer = setTimeout(() => finishClosing(), TRANSITION_MS);
         return () => clearTimeout(timer);
     }, [visible, isPresented, openFraction]);
+
+    // On iOS the sheet would stay above a screen that a notification or a link opens.
+    const requestClose = useEffectEvent(() => onClose());
+    useEffect(
+        () => (visible ? navigation.addListener('blur', () => requestClose()) : undefined),
+        [visible, navigation],
+    );
 
     const dragGesture = Gesture.Pan()
         .onUpdate((event) => dragDistance.set(Math.max(0, event.translationY)))

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,13 +19,14 @@ export interface TaskCameraProps {
 export function TaskCamera({ task }: TaskCameraProps) {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const isFocused = useIsFocused();
     const insets = useSafeAreaInsets();
     const [settings, setSettings] = useState<CameraSettings>({ facing: 'back', flash: 'auto' });
     const [capturedUri, setCapturedUri] = useState<string | null>(null);
     const [discardStep, setDiscardStep] = useState<'none' | 'asking' | 'confirmed'>('none');
 
     useEffect(() => {
-        if (capturedUri === null) {
+        if (capturedUri === null || !isFocused) {
             return undefined;
         }
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -33,7 +34,7 @@ export function TaskCamera({ task }: TaskCameraProps) {
             return true;
         });
         return () => subscription.remove();
-    }, [capturedUri]);
+    }, [capturedUri, isFocused]);
 
     return (
         <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
