@@ -14,6 +14,7 @@ from tests.support.api import (
     PURGE_AT,
     build_timed_task,
     create_jpeg,
+    format_hour,
     get_error,
     get_ids,
     get_invalid_fields,
@@ -248,3 +249,17 @@ def test_missing_form_fields_are_named(author, task):
     response = author.post(f"/tasks/{task['id']}/photos", data={"uploadId": str(uuid4())})
 
     assert get_invalid_fields(response) == ["file", "capturedAt"]
+
+
+def test_closing_boundary_split_between_two_reads_does_not_corrupt_the_last_field(author, task):
+    read_size = 64 * 1024
+    head = b'--b\r\nContent-Disposition: form-data; name="file"; filename="photo.jpg"\r\n\r\n'
+    tail = (
+        f'\r\n--b\r\nContent-Disposition: form-data; name="uploadId"\r\n\r\n{uuid4()}'
+        f'\r\n--b\r\nContent-Disposition: form-data; name="capturedAt"\r\n\r\n{format_hour(1)}\r\n--b-'
+    ).encode()
+    body = (head + create_jpeg()).ljust(read_size - len(tail)) + tail + b"-\r\n"
+
+    response = author.post(f"/tasks/{task['id']}/photos", data=body, content_type="multipart/form-data; boundary=b")
+
+    assert response.status_code == 201
