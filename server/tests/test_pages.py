@@ -22,6 +22,13 @@ def test_invitation_opens_the_app_with_the_upper_case_code():
     assert 'href="photochallenge://join/K7P2QX"' in response.text
 
 
+@pytest.mark.parametrize("suffix", ["/", ".", ")", "\N{LEFT-TO-RIGHT MARK}"])
+def test_invitation_ignores_what_a_messenger_appends_to_the_link(suffix):
+    response = create_page_client().get(f"/join/K7P2QX{suffix}")
+
+    assert 'href="photochallenge://join/K7P2QX"' in response.text
+
+
 @pytest.mark.parametrize("code", ["K7P2Q", "K7P2QXX", "K7P2Q0", "<b>bold"])
 def test_malformed_code_gets_a_page_that_explains_it(code):
     response = create_page_client().get(f"/join/{code}")

@@ -1,12 +1,10 @@
-import re
-
 from flask import Blueprint, Response, render_template, request
 
+from knipsfest.events.join_codes import parse_join_code
 from knipsfest.pages.labels import LABELS
 from knipsfest.pages.settings import PageSettings
 
 DEFAULT_LOCALE = "en"
-JOIN_CODE_PATTERN = re.compile(r"[A-HJ-NP-Z2-9]{6}")
 PAGE_HEADERS = {
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors 'none'",
     # The address of the invitation page contains the join code, which the store links must not pass on.
@@ -31,12 +29,13 @@ def create_pages_blueprint(settings: PageSettings) -> Blueprint:
         )
         return Response(html, status, PAGE_HEADERS)
 
-    @blueprint.get("/join/<code>")
-    def show_invitation(code: str) -> Response:
+    @blueprint.get("/join/<path:link_suffix>")
+    def show_invitation(link_suffix: str) -> Response:
         # The code is not looked up, so the page reveals nothing about an event.
-        if not JOIN_CODE_PATTERN.fullmatch(code.upper()):
+        code = parse_join_code(f"/join/{link_suffix}")
+        if code is None:
             return render_page("invalid_link", status=404)
-        return render_page("invitation", code=code.upper())
+        return render_page("invitation", code=code)
 
     @blueprint.get("/legal/<any(terms, privacy, imprint):document>")
     def show_legal_document(document: str) -> Response:

@@ -10,6 +10,8 @@ from knipsfest.events.join_codes import parse_join_code
         "k7p 2qx",
         " k7p-2qx\n",
         "K7P\u20132QX",
+        "\u202aK7P2QX\u202c",
+        "K7P\u00ad2QX",
         "Ｋ７Ｐ２ＱＸ",
         "photochallenge://join/K7P2QX",
         "https://example.org/join/k7p2qx/?locale=de",
