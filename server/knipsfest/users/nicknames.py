@@ -32,8 +32,9 @@ def normalize_nickname(text: str) -> str:
 
 
 def fold_name(name: str) -> str:
-    """Return the key under which names that differ only in case compare equal."""
-    return unicodedata.normalize("NFC", name.casefold())
+    """Return the key under which names that differ only in case, spacing or invisible characters compare equal."""
+    visible_name = "".join(character for character in name if unicodedata.category(character) != "Cf")
+    return unicodedata.normalize("NFC", " ".join(visible_name.casefold().split()))
 
 
 def select_display_name(nickname: str, used_keys: Container[str]) -> str:

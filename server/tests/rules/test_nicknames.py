@@ -56,6 +56,13 @@ def test_sharp_s_collides_with_its_upper_case():
     assert select_display_name("STRAUSS", {fold_name("Strauß")}) == "STRAUSS 2"
 
 
+@pytest.mark.parametrize(
+    "nickname", ["Anna  Lena", "Anna\N{NO-BREAK SPACE}Lena", "\N{LEFT-TO-RIGHT MARK}Anna Lena", "Anna Lena\u200b"]
+)
+def test_name_that_differs_only_in_spacing_or_invisible_characters_gets_a_suffix(nickname):
+    assert select_display_name(nickname, {fold_name("Anna Lena")}) == f"{nickname} 2"
+
+
 @given(st.lists(st.sampled_from(["Anna", "ANNA", "Anna 2", "anna 3", "Anna 2 2"]), max_size=20))
 def test_display_names_stay_distinct_even_if_nicknames_look_suffixed(joining_nicknames):
     used_keys = set()
