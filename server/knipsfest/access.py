@@ -59,6 +59,10 @@ class Member:
         if not self.is_host:
             raise ApiError(403, ErrorCode.HOST_REQUIRED, f"only the host of event {self.event.id} may do this")
 
+    def require_results(self) -> None:
+        if not self.has_results:
+            raise ApiError(409, ErrorCode.EVENT_NOT_ENDED, f"event ends at {format_instant(self.event.ends_at)}")
+
     def require_unexpired_photos(self) -> None:
         if self.is_purged:
             message = f"photos of event {self.event.id} expired at {format_instant(self.event.purge_at)}"

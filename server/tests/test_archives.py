@@ -95,6 +95,24 @@ def test_removal_of_the_caller_aborts_the_download(event, host, guest, author, p
         response.get_data()
 
 
+def test_purge_time_aborts_the_download(clock, event, guest, author, photo):
+    author.upload_photo(event["tasks"][1])
+    response = request_archive(guest, event)
+
+    clock.set_time(PURGE_AT)
+
+    with pytest.raises(AccessLostError):
+        response.get_data()
+
+
+def test_photo_that_lacks_its_file_is_logged(event, guest, photo, storage, caplog):
+    storage.delete_prefix(event["id"])
+
+    request_archive(guest, event).get_data()
+
+    assert f"ready photo {photo['id']} has no original file" in caplog.text
+
+
 def test_download_holds_no_database_connection_between_chunks(database, event, guest, photo):
     pools = [database.engine.pool, database.autocommit_engine.pool]
 
@@ -137,6 +155,7 @@ def test_file_name_is_the_event_name(host):
         ("Conny", "Conny"),
         ("photo\N{RIGHT-TO-LEFT OVERRIDE}exe", "photo exe"),
         ("👩\N{ZERO WIDTH JOINER}🚀", "👩\N{ZERO WIDTH JOINER}🚀"),
+        ("علی\N{ZERO WIDTH NON-JOINER}رضا", "علی\N{ZERO WIDTH NON-JOINER}رضا"),
         ("🎉" * 80, "🎉" * 50),
     ],
 )

@@ -10,7 +10,8 @@ _RESERVED_CHARACTERS = frozenset('<>:"/\\|?*')
 _WINDOWS_DEVICE_PATTERN = re.compile(r"(con|prn|aux|nul|com\w|lpt\w) *(\.|$)", re.IGNORECASE)
 # Control characters, and format characters such as the right-to-left override that can disguise an extension.
 _INVISIBLE_CATEGORIES = frozenset({"Cc", "Cf"})
-_EMOJI_JOINER = "\N{ZERO WIDTH JOINER}"
+# Emoji sequences and the spelling of Persian and Indic words need these.
+_JOINERS = frozenset("\N{ZERO WIDTH JOINER}\N{ZERO WIDTH NON-JOINER}")
 
 
 def sanitize_name(text: str, fallback: str) -> str:
@@ -40,5 +41,5 @@ class UniquePaths:
 
 
 def _is_allowed(character: str) -> bool:
-    is_invisible = unicodedata.category(character) in _INVISIBLE_CATEGORIES and character != _EMOJI_JOINER
+    is_invisible = unicodedata.category(character) in _INVISIBLE_CATEGORIES and character not in _JOINERS
     return not is_invisible and character not in _RESERVED_CHARACTERS

@@ -1,7 +1,6 @@
 """Selects an archive's photos in one query, then streams them with one photo in memory at a time."""
 
 from collections.abc import Iterator
-from contextlib import suppress
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -9,16 +8,13 @@ from zipstream import ZipStream  # type: ignore[import-untyped]  # zipstream-ng 
 
 from knipsfest.access import Member, require_member
 from knipsfest.archives.names import UniquePaths, sanitize_name
-from knipsfest.clock import format_instant
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
 from knipsfest.photos.images import Variant
-from knipsfest.photos.media import SELECT_MEDIA_ACCESS
+from knipsfest.photos.media import read_photo_file
 from knipsfest.photos.models import Photo
 from knipsfest.photos.queries import AUTHOR_NAME, IS_WINNER, SELECT_VISIBLE_PHOTOS, SELECTION_CONDITIONS, fetch_rows
 from knipsfest.photos.schemas import PhotoSelection
-from knipsfest.photos.storage_keys import get_storage_key
-from knipsfest.storage import MissingFileError
 from knipsfest.tasks.models import Task
 from knipsfest.users.models import User
 
@@ -46,8 +42,8 @@ class Archive:
 def create_archive(context: Context, user_id: UUID, event_id: UUID, selection: PhotoSelection) -> Archive:
     member = require_member(context, user_id, event_id)
     member.require_unexpired_photos()
-    if selection is PhotoSelection.WINNERS and not member.has_results:
-        raise ApiError(409, ErrorCode.EVENT_NOT_ENDED, f"event ends at {format_instant(member.event.ends_at)}")
+    if selection is PhotoSelection.WINNERS:
+        member.require_results()
     paths_by_photo_id = _assign_paths(context, member, selection, context.session.get_one(User, user_id).locale)
     file_name = sanitize_name(member.event.name, fallback="Knipsfest") + ".zip"
     chunks = _stream_archive(context, member.membership.id, paths_by_photo_id)
@@ -79,12 +75,9 @@ def _stream_archive(context: Context, membership_id: UUID, paths_by_photo_id: di
 
 def _read_original(context: Context, membership_id: UUID, photo_id: UUID) -> bytes | None:
     """Repeat the check of a media request, because a download can take an hour. Return None for a removed photo."""
-    with context.database.autocommit_engine.connect() as connection:
-        row = connection.execute(SELECT_MEDIA_ACCESS, {"photo_id": photo_id, "membership_id": membership_id}).first()
-    if row is None or context.now() >= row.purge_at:
-        raise AccessLostError(f"membership {membership_id} lost access during its archive download")
-    event_id, _, ready_photo_id = row
-    if ready_photo_id is not None:
-        with suppress(MissingFileError):
-            return context.services.storage.read_file(get_storage_key(event_id, photo_id, Variant.ORIGINAL))
-    return None
+    try:
+        return read_photo_file(context, membership_id, photo_id, Variant.ORIGINAL)
+    except ApiError as error:
+        if error.error_code is ErrorCode.PHOTO_NOT_FOUND:
+            return None
+        raise AccessLostError(f"archive download aborted: {error.message}") from error

@@ -62,17 +62,19 @@ def read_media(context: Context, photo_id: UUID, variant: Variant, query: MediaQ
     signer = MediaSigner(context.settings.secret_key, query.membership_id, query.expires_at)
     if not hmac.compare_digest(signer.compute_signature(str(photo_id), variant).encode(), query.signature.encode()):
         raise ApiError(403, ErrorCode.INVALID_SIGNATURE, "signature does not match the URL")
-    now = context.now()
-    if now >= signer.expires_at:
+    if context.now() >= signer.expires_at:
         raise ApiError(410, ErrorCode.LINK_EXPIRED, "URL has expired; fetch the photo again for a new one")
+    return read_photo_file(context, query.membership_id, photo_id, variant)
 
+
+def read_photo_file(context: Context, membership_id: UUID, photo_id: UUID, variant: Variant) -> bytes:
+    """Return the file, or raise 403 or 410 if the member has lost access and 404 if the photo has been removed."""
     with context.database.autocommit_engine.connect() as connection:
-        parameters = {"photo_id": photo_id, "membership_id": query.membership_id}
-        row = connection.execute(SELECT_MEDIA_ACCESS, parameters).first()
+        row = connection.execute(SELECT_MEDIA_ACCESS, {"photo_id": photo_id, "membership_id": membership_id}).first()
     if row is None:
-        raise ApiError(403, ErrorCode.ACCESS_DENIED, f"membership {query.membership_id} is not active")
+        raise ApiError(403, ErrorCode.ACCESS_DENIED, f"membership {membership_id} is not active")
     event_id, purge_at, ready_photo_id = row
-    if now >= purge_at:
+    if context.now() >= purge_at:
         raise ApiError(410, ErrorCode.PHOTOS_EXPIRED, f"photos of event {event_id} have expired")
     if ready_photo_id is None:
         raise ApiError(404, ErrorCode.PHOTO_NOT_FOUND, f"photo {photo_id} does not exist")

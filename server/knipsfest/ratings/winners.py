@@ -6,9 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from knipsfest.access import require_member
-from knipsfest.clock import format_instant
 from knipsfest.context import Context
-from knipsfest.errors import ApiError, ErrorCode
 from knipsfest.photos.models import Photo
 from knipsfest.photos.queries import EVENT_ID, SELECT_VISIBLE_PHOTOS, fetch_rows, serialize_photos
 from knipsfest.photos.schemas import PhotoSchema
@@ -25,8 +23,7 @@ SELECT_TOP_PHOTOS = SELECT_VISIBLE_PHOTOS.where(Photo.final_rank <= LAST_SHOWN_R
 def get_winners(context: Context, user_id: UUID, event_id: UUID) -> Winners:
     member = require_member(context, user_id, event_id)
     member.require_unexpired_photos()
-    if not member.has_results:
-        raise ApiError(409, ErrorCode.EVENT_NOT_ENDED, f"event ends at {format_instant(member.event.ends_at)}")
+    member.require_results()
 
     rows = fetch_rows(context, member, SELECT_TOP_PHOTOS)
     ranked_photos_by_task_id: defaultdict[UUID, list[RankedPhoto]] = defaultdict(list)
