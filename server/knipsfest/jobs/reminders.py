@@ -30,12 +30,15 @@ def send_due_reminders(context: Context) -> None:
         .where(Event.purged_at.is_(None), Event.purge_at > now, Event.purge_at <= now + REMINDER_LEAD_TIME)
         .where(IS_ACTIVE, Membership.reminded_at.is_(None))
     )
+    errors = []
     for membership_id in context.session.scalars(due_ids).all():
         try:
             remind_member(context, membership_id)
         except PushError as error:
-            logger.warning("membership %s was not reminded: %s", membership_id, error)
+            errors.append(error)
         context.commit_transaction()
+    if errors:
+        logger.warning("%d reminders were not sent; the first error: %s", len(errors), errors[0])
 
 
 def remind_member(context: Context, membership_id: UUID) -> None:
@@ -43,7 +46,7 @@ def remind_member(context: Context, membership_id: UUID) -> None:
         select(Membership, Event.name, User.push_token, User.locale)
         .join(Event, Event.id == Membership.event_id)
         .join(User, User.id == Membership.user_id)
-        .where(Membership.id == membership_id, Membership.reminded_at.is_(None))
+        .where(Membership.id == membership_id, IS_ACTIVE, Membership.reminded_at.is_(None))
         .with_for_update(of=Membership, key_share=True, skip_locked=True)
     ).first()
     if row is None:

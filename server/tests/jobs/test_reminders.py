@@ -5,7 +5,7 @@ import pytest
 from knipsfest.jobs.reminders import send_due_reminders
 from knipsfest.jobs.scheduler import run_job
 from tests.support.api import PURGE_AT
-from tests.support.threads import run_concurrently
+from tests.support.threads import run_concurrently, run_in_thread
 
 REMINDER_AT = PURGE_AT - timedelta(days=3)
 
@@ -66,6 +66,29 @@ def test_former_member_is_not_reminded(guest, event, clock, run_jobs, push_sende
     run_jobs()
 
     assert push_sender.messages == []
+
+
+def test_member_who_leaves_during_the_run_is_not_reminded(guest, author, event, clock, run_jobs, push_sender):
+    author.patch("/me", {"pushToken": "author-token"})
+    other_members_by_token = {"guest-token": author, "author-token": guest}
+    push_sender.after_send = lambda message: run_in_thread(
+        lambda: other_members_by_token[message.token].leave_event(event)
+    )
+    clock.set_time(REMINDER_AT)
+
+    run_jobs()
+
+    assert len(push_sender.messages) == 1
+
+
+def test_gateway_outage_logs_one_line_for_all_members(author, clock, run_jobs, push_sender, caplog):
+    author.patch("/me", {"pushToken": "author-token"})
+    push_sender.is_reachable = False
+    clock.set_time(REMINDER_AT)
+
+    run_jobs()
+
+    assert caplog.messages == ["2 reminders were not sent; the first error: push gateway is unreachable"]
 
 
 def test_token_registered_after_the_local_reminder_causes_no_push(host, clock, run_jobs, push_sender):

@@ -72,11 +72,13 @@ class RecordingPushSender:
     def __init__(self):
         self.messages = []
         self.is_reachable = True
+        self.after_send = lambda message: None
 
     def send_push(self, message):
         if not self.is_reachable:
             raise PushError("push gateway is unreachable")
         self.messages.append(message)
+        self.after_send(message)
 
 
 class RecordingLiveUpdates:
