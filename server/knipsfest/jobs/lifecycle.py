@@ -9,6 +9,8 @@ from knipsfest.context import Context
 from knipsfest.events.locks import LockMode, lock_event
 from knipsfest.events.models import Event
 from knipsfest.jobs.file_deletions import delete_files_after_commit
+from knipsfest.memberships.models import Membership
+from knipsfest.moderation.models import Block
 from knipsfest.photos.models import Photo
 from knipsfest.ratings.finalization import finalize_event
 from knipsfest.tasks.models import Task
@@ -31,7 +33,7 @@ def purge_due_events(context: Context) -> None:
 
 
 def purge_event(context: Context, event_id: UUID) -> None:
-    """Delete the photo rows with their ratings and reports, and after the commit every file of the event."""
+    """Delete the photo rows with their ratings and reports, the blocks, and after the commit the event's files."""
     session = context.session
     lock_event(session, event_id, LockMode.EXCLUSIVE)
     event = session.get(Event, event_id, populate_existing=True)
@@ -39,6 +41,7 @@ def purge_event(context: Context, event_id: UUID) -> None:
         return
     session.execute(update(Task).where(Task.event_id == event_id).values(photo_count=0, winner_photo_id=None))
     session.execute(delete(Photo).where(Photo.event_id == event_id))
+    session.execute(delete(Block).where(Block.blocker_membership_id == Membership.id, Membership.event_id == event_id))
     event.purged_at = context.now()
     delete_files_after_commit(context, event_id, photo_ids=None)
     context.publish_change(event_id, "event")

@@ -97,6 +97,18 @@ def test_purge_leaves_no_file_and_no_photo_rating_or_report_row(
     assert [count_rows(model) for model in (Photo, Rating, Report, FileDeletion)] == [0, 0, 0, 0]
 
 
+def test_purge_deletes_the_blocks_of_that_event_only(host, guest, event, clock, run_jobs):
+    later_event = host.create_event(endsAt=format_hour(13))
+    guest.join_event(later_event)
+    guest.block_member(event, host)
+    guest.block_member(later_event, host)
+    clock.set_time(PURGE_AT)
+
+    run_jobs()
+
+    assert [block["eventId"] for block in guest.get("/me/blocks").json["items"]] == [later_event["id"]]
+
+
 def test_purged_event_still_answers(host, event, photo, clock, run_jobs):
     clock.set_time(PURGE_AT)
 

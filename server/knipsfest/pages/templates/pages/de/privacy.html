@@ -37,7 +37,8 @@
     Mitteilungen kannst du in den Einstellungen deines Handys abschalten.</p>
 <h2>Wann wir löschen</h2>
 <ul>
-    <li>Fotos, Bewertungen und Meldungen: 30 Tage nach dem Ende des Events oder sobald die Gastgeber es löschen.</li>
+    <li>Fotos, Bewertungen, Meldungen und die Angabe, wessen Fotos du ausgeblendet hast: 30 Tage nach dem Ende des
+        Events oder sobald die Gastgeber es löschen.</li>
     <li>Ein Foto, das du löschst oder ersetzt oder das entfernt wird: das Bild und seine Bewertungen sofort, den Vermerk
         über das Hochladen zusammen mit den übrigen Fotos des Events.</li>
     <li>Wenn du ein Event verlässt oder entfernt wirst: deinen Namen, deine Fotos und deine Bewertungen dort. Ein

@@ -35,7 +35,8 @@
     notifications off in your phone’s settings.</p>
 <h2>When it is deleted</h2>
 <ul>
-    <li>Photos, ratings and reports: 30 days after the event ends, or as soon as the host deletes the event.</li>
+    <li>Photos, ratings, reports and whose photos you have hidden: 30 days after the event ends, or as soon as the host
+        deletes the event.</li>
     <li>A photo that you delete or replace, or that is removed: the image and its ratings at once; the record that it
         was uploaded, with the event’s other photos.</li>
     <li>When you leave or are removed: your name, photos and ratings in that event. A nameless record of the membership
