@@ -29,4 +29,5 @@ token_auth.verify_token(verify_token)
 
 def get_user_id() -> UUID:
     """Return the caller of a route that is decorated with `auth_required(token_auth)`."""
+    # APIFlask types `current_user` as optional, but `auth_required` has set it to the result of `verify_token`.
     return cast(UUID, token_auth.current_user)
