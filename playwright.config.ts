@@ -25,7 +25,8 @@ export default defineConfig<object, WorkerOptions>({
         screenshot: 'only-on-failure',
     },
     projects: [
-        { name: 'acceptance', testDir: 'e2e', testIgnore: 'screenshots/**' },
+        { name: 'acceptance', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
         { name: 'screenshots', testDir: 'e2e/screenshots', use: { isSeeded: true, deviceScaleFactor: 2 } },
+        { name: 'benchmark', testDir: 'e2e/benchmarks', use: { isSeeded: true } },
     ],
 });
