@@ -27,7 +27,7 @@ export function JoinScreen({ navigation, route }: RouteProps<'Join'>) {
     const { t } = useTranslation();
     const { height } = useWindowDimensions();
     const isOnline = useIsOnline();
-    const { scrollRef, onFieldLayout } = useKeyboardScroll();
+    const { scrollViewProps, onFieldLayout } = useKeyboardScroll();
     const form = useJoinForm(route.params);
 
     function openScanner() {
@@ -38,7 +38,7 @@ export function JoinScreen({ navigation, route }: RouteProps<'Join'>) {
     return (
         <Screen>
             <ScreenHeader title={t('join.title')} />
-            <ScreenBody ref={scrollRef} hasFooter contentContainerStyle={styles.body}>
+            <ScreenBody {...scrollViewProps} hasFooter contentContainerStyle={styles.body}>
                 <View style={styles.introduction}>
                     {height >= MIN_HEIGHT_FOR_ICON && (
                         <View style={styles.icon}>

@@ -28,7 +28,7 @@ const FORM_HEIGHT = 470;
 export function WelcomeScreen() {
     const { t } = useTranslation();
     const { width, height } = useWindowDimensions();
-    const { scrollRef, onFieldLayout } = useKeyboardScroll();
+    const { scrollViewProps, onFieldLayout } = useKeyboardScroll();
     const { pendingCode } = usePendingInvitation();
     const createSession = useCreateSession();
     const [nickname, setNickname] = useState('');
@@ -42,7 +42,7 @@ export function WelcomeScreen() {
 
     return (
         <Screen>
-            <ScreenBody ref={scrollRef} hasFooter contentContainerStyle={styles.body}>
+            <ScreenBody {...scrollViewProps} hasFooter contentContainerStyle={styles.body}>
                 <FadeInView style={styles.hero}>
                     <PartyIllustration pictureSize={pictureSize} />
                     <BrandName fontSize={Math.min(46, height * 0.06)} />
