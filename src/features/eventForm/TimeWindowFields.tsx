@@ -7,6 +7,7 @@ import { Text } from '../../components/atoms/Text';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useServices } from '../../services/ServicesContext';
 import { colors, radii, spacing } from '../../theme';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import type { TimeWindow } from './timeWindow';
 
 type Boundary = keyof TimeWindow;
@@ -37,6 +38,7 @@ export function TimeWindowFields({
     const { DateTimePicker } = useServices();
     const [editedBoundary, setEditedBoundary] = useState<Boundary | null>(null);
     const currentYear = useClockValue((now) => new Date(now).getFullYear());
+    useAnnouncement(errorMessage);
 
     // The iOS wheel shows no year, so a date in another one would go unnoticed.
     function formatDateWithYear(instant: number): string {

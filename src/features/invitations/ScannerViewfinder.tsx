@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/molecules/ScreenHeader';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useServices } from '../../services/ServicesContext';
 import { colors, spacing, withOpacity } from '../../theme';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import { parseInvitationLink } from './joinCode';
 
 export interface ScannerViewfinderProps {
@@ -35,6 +36,7 @@ export function ScannerViewfinder({ onCodeScanned, onCameraError, onEnterCode }:
     const frameSize = Math.min(width * 0.7, height * 0.38);
     const borderColor = hasForeignCode ? colors.warning : colors.secondary;
 
+    useAnnouncement(hasForeignCode ? t('join.scanner.foreignCode') : undefined);
     useEffect(() => () => clearTimeout(messageTimer.current), []);
 
     function handleScan(text: string) {
@@ -70,7 +72,6 @@ export function ScannerViewfinder({ onCodeScanned, onCameraError, onEnterCode }:
             </View>
             <View style={[styles.scrim, styles.bottom]}>
                 <Text
-                    aria-live='polite'
                     variant={hasForeignCode ? 'rowTitle' : 'body'}
                     color={hasForeignCode ? colors.gold : colors.text}
                     align='center'
