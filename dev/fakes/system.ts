@@ -57,6 +57,7 @@ export class FakePrinting implements Printing {
 export class FakeSystemSettings implements SystemSettings {
     languageCodes = ['en'];
     openCount = 0;
+    isScreenKeptAwake = false;
 
     async openSettings(): Promise<void> {
         this.openCount += 1;
@@ -64,6 +65,13 @@ export class FakeSystemSettings implements SystemSettings {
 
     getLanguageCodes(): string[] {
         return this.languageCodes;
+    }
+
+    keepScreenAwake(): Unsubscribe {
+        this.isScreenKeptAwake = true;
+        return () => {
+            this.isScreenKeptAwake = false;
+        };
     }
 }
 

@@ -85,6 +85,8 @@ export async function createPreviewServices(): Promise<AppServices> {
         systemSettings: {
             openSettings: () => recordAction('openSettings', ''),
             getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
+            // A browser continues a download while the screen is off.
+            keepScreenAwake: () => () => undefined,
         },
         links: {
             getInitialUrl: async () => new URLSearchParams(location.search).get('link'),

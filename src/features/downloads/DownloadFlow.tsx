@@ -2,7 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Images from 'lucide-react-native/icons/images';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../api/ConnectionProvider';
@@ -33,13 +33,17 @@ export interface DownloadFlowProps {
 
 export function DownloadFlow({ event, onDone }: DownloadFlowProps) {
     const { t, formatLongDate } = useTranslation();
-    const { photoLibrary } = useServices();
+    const { photoLibrary, systemSettings } = useServices();
     const isOnline = useIsOnline();
     const getFailureMessage = useFailureMessage();
     const librarySave = useLibrarySave(event);
     const archive = useArchiveDownload(event);
     const [selection, setSelection] = useState<PhotoSelection>('all');
     const [isPermissionSheetVisible, setIsPermissionSheetVisible] = useState(false);
+    const isDownloading = librarySave.state?.status === 'saving' || archive.status === 'downloading';
+
+    // The automatic screen lock suspends the app, which ends a download that takes minutes.
+    useEffect(() => (isDownloading ? systemSettings.keepScreenAwake() : undefined), [isDownloading, systemSettings]);
 
     async function saveToLibrary() {
         if (await photoLibrary.requestPermission()) {

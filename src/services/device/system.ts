@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { printAsync, printToFileAsync } from 'expo-print';
@@ -39,6 +40,11 @@ export const printing: Printing = {
 export const systemSettings: SystemSettings = {
     openSettings: Linking.openSettings,
     getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+    keepScreenAwake() {
+        // Both calls reject on Android without an activity, when there is no screen to keep awake.
+        activateKeepAwakeAsync().catch(() => undefined);
+        return () => void deactivateKeepAwake().catch(() => undefined);
+    },
 };
 
 export const links: Links = {

@@ -23,6 +23,8 @@ export interface SystemSettings {
     openSettings(): Promise<void>;
     /** The user's preferred language codes, such as `de`, most preferred first. */
     getLanguageCodes(): string[];
+    /** Prevents the automatic screen lock until the returned function is called. */
+    keepScreenAwake(): Unsubscribe;
 }
 
 export interface Links {
