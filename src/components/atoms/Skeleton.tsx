@@ -12,11 +12,11 @@ export interface SkeletonProps {
 }
 
 export function Skeleton({ height, width, borderRadius = radii.md, style }: SkeletonProps) {
-    const opacity = useSharedValue(0.35);
+    const opacity = useSharedValue(0.55);
     const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
     useEffect(() => {
-        opacity.set(withRepeat(withTiming(0.7, { duration: 800 }), -1, true));
+        opacity.set(withRepeat(withTiming(0.95, { duration: 800 }), -1, true));
     }, [opacity]);
 
     return (

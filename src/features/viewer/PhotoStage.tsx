@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/molecules/ScreenHeader';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/types';
 import { colors } from '../../theme';
+import { PhotoBackdrop } from '../photos/PhotoBackdrop';
 import { getTaskTitle } from '../photos/photoDescription';
 import { RatingPanel } from '../ratings/RatingPanel';
 import { AuthorRow } from './AuthorRow';
@@ -61,6 +62,7 @@ export function PhotoStage(props: PhotoStageProps) {
     function renderPage(photo: Photo, isSelected: boolean) {
         return (
             <View style={styles.page}>
+                <PhotoBackdrop photo={photo} />
                 <SwipeToClose enabled={!isZoomed} onClose={closeViewer}>
                     <View style={{ top: frame.y, height: frame.height }}>
                         <ZoomablePhoto
