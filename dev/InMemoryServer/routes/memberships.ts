@@ -17,9 +17,7 @@ import { serializeMembership } from '../serializers';
 
 function listMemberships(context: RequestContext): Response {
     const { event } = requireEvent(context);
-    const search = context.searchParams.get('search')?.trim().toLowerCase() ?? '';
     const memberships = getActiveMemberships(event)
-        .filter((member) => member.displayName.toLowerCase().includes(search))
         .sort((first, second) => first.displayName.localeCompare(second.displayName))
         .map((member) => serializeMembership(member, context.store.now));
     return createPageResponse(memberships, context.query);

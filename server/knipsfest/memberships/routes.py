@@ -6,7 +6,8 @@ from knipsfest.auth import get_user_id, token_auth
 from knipsfest.context import get_context
 from knipsfest.events.schemas import EventSchema
 from knipsfest.memberships import service
-from knipsfest.memberships.schemas import JoinInput, MembershipPage, MembershipQuery
+from knipsfest.memberships.schemas import JoinInput, MembershipPage
+from knipsfest.schemas import PageQuery
 
 blueprint = APIBlueprint("memberships", __name__)
 
@@ -23,9 +24,9 @@ def join_event(json_data: JoinInput) -> EventSchema:
 
 @blueprint.get("/events/<uuid:event_id>/memberships")
 @blueprint.auth_required(token_auth)
-@blueprint.input(MembershipQuery, location="query")
+@blueprint.input(PageQuery, location="query")
 @blueprint.output(MembershipPage)
-def list_memberships(event_id: UUID, query_data: MembershipQuery) -> MembershipPage:
+def list_memberships(event_id: UUID, query_data: PageQuery) -> MembershipPage:
     """List the members by name."""
     return service.list_memberships(get_context(), get_user_id(), event_id, query_data)
 

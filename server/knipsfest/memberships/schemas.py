@@ -1,18 +1,13 @@
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field
+from pydantic import Field
 
 from knipsfest.memberships.models import MembershipRole
-from knipsfest.schemas import ApiModel, NextCursor, PageQuery, normalize_line
+from knipsfest.schemas import ApiModel, NextCursor
 
 
 class JoinInput(ApiModel):
     code: str = Field(max_length=1000, description="A join code in any case and spacing, or a join link.")
-
-
-class MembershipQuery(PageQuery):
-    search: Annotated[str, Field(max_length=100), BeforeValidator(normalize_line)] = ""
 
 
 class MembershipSchema(ApiModel):

@@ -14,12 +14,13 @@ from knipsfest.events.models import Event
 from knipsfest.events.queries import get_event
 from knipsfest.events.schemas import EventSchema
 from knipsfest.memberships.models import IS_ACTIVE, Membership, MembershipRole, MembershipStatus
-from knipsfest.memberships.schemas import MembershipPage, MembershipQuery, MembershipSchema
+from knipsfest.memberships.schemas import MembershipPage, MembershipSchema
 from knipsfest.moderation.models import Block
 from knipsfest.pagination import TEXT_KEY, decode_cursor, split_page
 from knipsfest.photos.models import IS_READY, Photo
 from knipsfest.photos.removal import remove_photos
 from knipsfest.ratings.service import delete_ratings_by_member
+from knipsfest.schemas import PageQuery
 from knipsfest.users.nicknames import fold_name, select_display_name
 
 PHOTO_COUNT = select(func.count()).where(Photo.author_membership_id == Membership.id, IS_READY).label("photo_count")
@@ -108,12 +109,11 @@ def deactivate_membership(context: Context, event: Event, membership: Membership
     remove_photos(context, event.id, Photo.author_membership_id == membership.id)
 
 
-def list_memberships(context: Context, user_id: UUID, event_id: UUID, query: MembershipQuery) -> MembershipPage:
+def list_memberships(context: Context, user_id: UUID, event_id: UUID, query: PageQuery) -> MembershipPage:
     member = require_member(context, user_id, event_id)
     statement = (
         select(Membership.id, Membership.display_name, Membership.display_name_key, Membership.role, PHOTO_COUNT)
         .where(Membership.event_id == event_id, IS_ACTIVE)
-        .where(Membership.display_name_key.contains(fold_name(query.search), autoescape=True))
         .order_by(Membership.display_name_key)
         .limit(query.limit + 1)
     )
