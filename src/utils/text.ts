@@ -15,7 +15,12 @@ export function hasControlCharacters(text: string): boolean {
     return CONTROL_CHARACTER_PATTERN.test(text);
 }
 
-/** Returns `input` normalized, with each run of white space, including line breaks, replaced by one space. */
+/** Replaces each run of white space and control characters, which the server refuses, with one space. */
 export function normalizeSingleLine(input: string): string {
-    return normalizeText(input).replace(/\s+/g, ' ');
+    return normalizeText(input.replace(/[\s\p{Cc}]+/gu, ' '));
+}
+
+/** As `normalizeSingleLine`, but keeps the line breaks. */
+export function normalizeParagraph(input: string): string {
+    return input.split('\n').map(normalizeSingleLine).join('\n').trim();
 }

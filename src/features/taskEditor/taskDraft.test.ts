@@ -31,6 +31,12 @@ test.each([
     expect(validateCustomWindow({ start, end }, { start: 100, end: 200 })).toBe(expectedError);
 });
 
+test('pasted control characters, which the server refuses, are sent as spaces', () => {
+    const task = { ...createOwnTaskDraft('id'), title: 'The\u0002cake\u0007', hint: 'Be\u007Fquick\r\nand smile' };
+
+    expect(serializeNewTask(task)).toMatchObject({ title: 'The cake', hint: 'Be quick\nand smile' });
+});
+
 test('a blank hint is sent as null', () => {
     expect(serializeNewTask({ ...createOwnTaskDraft('id'), title: 'Cake', hint: ' \n' }).hint).toBeNull();
 });

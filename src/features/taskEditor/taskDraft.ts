@@ -1,5 +1,5 @@
 import type { Schemas, Task } from '../../api/types';
-import { countCodePoints, normalizeSingleLine, normalizeText } from '../../utils/text';
+import { countCodePoints, normalizeParagraph, normalizeSingleLine } from '../../utils/text';
 import { formatIsoInstant, parseTimeWindow, type TimeWindow } from '../eventForm/timeWindow';
 
 export const MAX_TASK_COUNT = 30;
@@ -52,7 +52,7 @@ export function validateTaskTitle(title: string): TaskTitleError | null {
 }
 
 export function isHintTooLong(hint: string): boolean {
-    return countCodePoints(normalizeText(hint)) > MAX_HINT_LENGTH;
+    return countCodePoints(normalizeParagraph(hint)) > MAX_HINT_LENGTH;
 }
 
 export function validateCustomWindow(window: TimeWindow | null, eventWindow: TimeWindow): CustomWindowError | null {
@@ -73,7 +73,7 @@ export function isTaskDraftValid({ title, hint, customWindow }: TaskDraft, event
 export function serializeTaskContent({ title, hint, customWindow }: TaskDraft) {
     return {
         title: normalizeSingleLine(title),
-        hint: normalizeText(hint) || null,
+        hint: normalizeParagraph(hint) || null,
         opensAt: customWindow && formatIsoInstant(customWindow.start),
         closesAt: customWindow && formatIsoInstant(customWindow.end),
     };
