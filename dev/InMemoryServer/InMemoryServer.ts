@@ -26,6 +26,7 @@ export class InMemoryServer implements HttpTransport {
     private mode: ServerMode = { type: 'normal' };
     private modePattern = ANY_REQUEST;
     private droppedReplyPattern: RegExp | null = null;
+    private delayedReply: { requestPattern: RegExp; delayMs: number } | null = null;
 
     async fetch(request: Request): Promise<Response> {
         const { pathname: path, searchParams } = new URL(request.url);
@@ -46,6 +47,11 @@ export class InMemoryServer implements HttpTransport {
             throw createNetworkError();
         }
         response.headers.set('Server-Time', formatInstant(this.store.now));
+        if (this.delayedReply?.requestPattern.test(requestLine)) {
+            const { delayMs } = this.delayedReply;
+            this.delayedReply = null;
+            await waitForDelay(request.signal, delayMs);
+        }
         return response;
     }
 
@@ -78,6 +84,11 @@ export class InMemoryServer implements HttpTransport {
     /** Applies the next request that matches `requestPattern`, then rejects it with a network error. */
     dropNextReply(requestPattern = ANY_REQUEST): void {
         this.droppedReplyPattern = requestPattern;
+    }
+
+    /** Applies the next request that matches `requestPattern` at once, and delivers its reply after `delayMs`. */
+    delayNextReply(requestPattern: RegExp, delayMs: number): void {
+        this.delayedReply = { requestPattern, delayMs };
     }
 
     findRequests(requestPattern: RegExp): LoggedRequest[] {

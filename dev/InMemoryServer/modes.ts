@@ -42,10 +42,16 @@ export function createRefusal({ status, errorCode }: Extract<ServerMode, { type:
 /** Resolves after `delayMs`, or rejects as soon as `signal` aborts. */
 export function waitForDelay(signal: AbortSignal, delayMs = DEFAULT_DELAY_MS): Promise<void> {
     return new Promise((resolve, reject) => {
-        const timer = setTimeout(resolve, delayMs);
-        signal.addEventListener('abort', () => {
+        const timer = setTimeout(() => {
+            signal.removeEventListener('abort', handleAbort);
+            resolve();
+        }, delayMs);
+
+        function handleAbort() {
             clearTimeout(timer);
             reject(signal.reason);
-        });
+        }
+
+        signal.addEventListener('abort', handleAbort);
     });
 }

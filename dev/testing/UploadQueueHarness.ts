@@ -11,9 +11,7 @@ import type { EventOptions } from '../InMemoryServer/fixtures';
 import type { EventRecord, PhotoRecord } from '../InMemoryServer/records';
 import { advanceTime } from './fakeTime';
 
-export const UPLOAD_REQUEST = /^POST \/tasks\/.+\/photos$/;
-
-/** One guest's upload queue on a simulated phone, without any screen. Needs `setUpFakeTime`. */
+/** One guest's upload queue on a simulated phone, without any screen. */
 export class UploadQueueHarness {
     readonly server = new InMemoryServer();
     readonly services = createFakeServices(this.server);

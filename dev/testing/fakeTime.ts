@@ -1,10 +1,11 @@
+import { act } from '@testing-library/react-native';
+
 /** Request and response bodies are streams, which take several turns of the event loop to read. */
 const SETTLE_TURN_COUNT = 12;
 
-/** Replaces the timers and `Date` for each test of the calling file. */
-export function setUpFakeTime(): void {
-    beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
-    afterEach(() => jest.useRealTimers());
+/** Replaces the timers and `Date`. Runs before each test, so that no timer fires between a test's steps. */
+export function installFakeTime(): void {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 }
 
 async function settlePromises(): Promise<void> {
@@ -25,4 +26,14 @@ export async function advanceTime(durationMs: number): Promise<void> {
     } while (remainingMs > 0);
     // TanStack Query notifies its observers from a timer without a delay.
     jest.advanceTimersByTime(0);
+}
+
+/** As `advanceTime`, while the app is rendered. */
+export function advanceAppTime(durationMs: number): Promise<void> {
+    return act(() => advanceTime(durationMs));
+}
+
+/** Moves the clocks of the phone and the server together, without running the timers in between. */
+export function jumpClocks(durationMs: number): void {
+    jest.setSystemTime(Date.now() + durationMs);
 }

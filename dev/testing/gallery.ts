@@ -1,37 +1,26 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { InMemoryServer } from '../InMemoryServer';
-import type { EventOptions } from '../InMemoryServer/fixtures';
-import type { EventRecord, PhotoRecord, UserRecord } from '../InMemoryServer/records';
-import { renderApp, type RenderedApp } from './renderApp';
+import type { PhotoRecord } from '../InMemoryServer/records';
+import { createGuestPhone, type Phone } from './phone';
+import type { RenderedApp } from './renderApp';
+import { selectTab } from './userActions';
 
 const GRID_SIZE = { width: 390, height: 844 };
 
-export interface GalleryFixture {
-    server: InMemoryServer;
-    /** The guest "Jil". */
-    user: UserRecord;
-    event: EventRecord;
+export interface GalleryFixture extends Phone {
     /** In gallery order, by "Guest 1", "Guest 2" and so on, all for the first task. */
     photos: PhotoRecord[];
 }
 
-export function createGalleryFixture(photoCount: number, eventOptions: EventOptions = {}): GalleryFixture {
-    const server = new InMemoryServer();
-    const user = server.createUser();
-    const event = server.createEvent({ guests: [user], ...eventOptions });
+export function createGalleryFixture(photoCount: number, phone = createGuestPhone()): GalleryFixture {
     const photos = Array.from({ length: photoCount }, (_photo, index) =>
-        addPhotoBy({ server, event }, `Guest ${photoCount - index}`),
+        addPhotoBy(phone, `Guest ${photoCount - index}`),
     );
-    return { server, user, event, photos: photos.reverse() };
+    return { ...phone, photos: photos.reverse() };
 }
 
-export function addPhotoBy(
-    { server, event }: Pick<GalleryFixture, 'server' | 'event'>,
-    nickname: string,
-    taskIndex = 0,
-): PhotoRecord {
+export function addPhotoBy({ server, event }: Phone, nickname: string, taskIndex = 0): PhotoRecord {
     const task = event.tasks[taskIndex];
     if (!task) {
         throw new Error(`The event has no task at taskIndex ${taskIndex}`);
@@ -39,19 +28,9 @@ export function addPhotoBy(
     return server.addPhoto({ task, author: server.createUser({ nickname }) });
 }
 
-export async function openEvent({ server, user, event }: GalleryFixture): Promise<RenderedApp> {
-    const app = await renderApp({ server, token: user.token });
-    fireEvent.press(await screen.findByText(event.name));
-    return app;
-}
-
-export async function selectGalleryTab(): Promise<void> {
-    fireEvent.press(await screen.findByRole('tab', { name: 'Gallery' }));
-}
-
-export async function openGallery(fixture: GalleryFixture): Promise<RenderedApp> {
-    const app = await openEvent(fixture);
-    await selectGalleryTab();
+export async function openGallery(phone: Phone): Promise<RenderedApp> {
+    const app = await phone.openEvent();
+    await selectTab('Gallery');
     return app;
 }
 
@@ -77,8 +56,8 @@ export function getImages(variant: 'thumbnail' | 'medium' | 'original', photo?: 
 }
 
 /** Opens the viewer on the gallery cell with `label`. */
-export async function openViewer(fixture: GalleryFixture, label = 'Photo by Guest 1'): Promise<RenderedApp> {
-    const app = await openGallery(fixture);
+export async function openViewer(phone: Phone, label = 'Photo by Guest 1'): Promise<RenderedApp> {
+    const app = await openGallery(phone);
     fireEvent.press(await screen.findByLabelText(label));
     await screen.findByRole('button', { name: 'Download' });
     return app;

@@ -4,7 +4,7 @@ import { App } from '../../src/App';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { InMemoryServer } from '../InMemoryServer';
 
-export interface RenderAppOptions {
+interface RenderAppOptions {
     /** Default: a new, empty server. Ignored when `services` is given. */
     server?: InMemoryServer;
     /** Stored in the keychain before the launch. Without a stored token the app opens at Welcome. */

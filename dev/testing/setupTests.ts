@@ -1,7 +1,9 @@
 import { configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { connectSystemEvents } from './deviceActions';
+import { installFakeTime } from './fakeTime';
 
 // Only the native side of third-party views is replaced. No module of the app is mocked.
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
@@ -24,6 +26,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 setUpTests();
 beforeEach(connectSystemEvents);
+beforeEach(installFakeTime);
+afterEach(() => jest.useRealTimers());
 
-// The first query of a test file waits for lazily loaded modules.
+// The mock of ScrollView has no native tag, for which Reanimated's useScrollOffset would log a warning.
+beforeEach(() => void jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1));
+
+// In fake time, which a query advances while it waits. It covers the delay of a live refresh and of two retries.
 configure({ asyncUtilTimeout: 10_000 });

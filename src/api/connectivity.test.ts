@@ -1,11 +1,6 @@
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { InMemoryServer } from '../../dev/InMemoryServer';
-import { setAppState } from '../../dev/testing/deviceActions';
-import { advanceTime, setUpFakeTime } from '../../dev/testing/fakeTime';
+import { advanceTime, createFakeServices, InMemoryServer, setAppState } from '../../dev/testing';
 import { HOUR_MS } from '../utils/duration';
 import { createConnectivity, PROBE_TIMEOUT_MS } from './connectivity';
-
-setUpFakeTime();
 
 async function startWithUnansweredProbe() {
     const server = new InMemoryServer();

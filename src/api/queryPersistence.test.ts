@@ -1,16 +1,13 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { FakeDisk, FakeKeyValueStorage } from '../../dev/fakes/storage';
-import { setAppState } from '../../dev/testing/deviceActions';
-import { setUpFakeTime } from '../../dev/testing/fakeTime';
+import { setAppState } from '../../dev/testing';
 import {
     MAX_PERSISTED_CHARACTER_COUNT,
     restoreQueryCache,
     SAVE_DELAY_MS,
     startSavingQueryCache,
 } from './queryPersistence';
-
-setUpFakeTime();
 
 function startSaving() {
     const disk = new FakeDisk();

@@ -1,10 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { InMemoryServer, pickDateTime, pressBackButton, renderApp } from '../../dev/testing';
-
-async function pressButton(name: string | RegExp) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { InMemoryServer, pickDateTime, pressBackButton, pressButton, renderApp } from '../../dev/testing';
 
 async function openCreateScreen() {
     const server = new InMemoryServer();

@@ -1,10 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { InMemoryServer, pickDateTime, pressBackButton, renderApp } from '../../dev/testing';
-
-async function pressButton(name: string | RegExp) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { InMemoryServer, pickDateTime, pressBackButton, pressButton, renderApp } from '../../dev/testing';
 
 /** The event runs from 18:00 on 17 July 2027 until 01:00. */
 async function openTaskStep() {

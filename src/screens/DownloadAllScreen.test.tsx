@@ -1,18 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { InMemoryServer, renderApp } from '../../dev/testing';
-import { pressButton } from '../../dev/testing/userActions';
+import { createGuestPhone, pressButton, pressText } from '../../dev/testing';
 
 /** Opens the screen for an event with three photos: the user's own, and two that another guest took. */
 async function openDownloadScreen({ name = 'Summer party', status = 'live' } = {}) {
-    const server = new InMemoryServer();
-    const user = server.createUser();
-    const event = server.createEvent({ name, status, guests: [user] });
+    const { server, user, event, openEvent } = createGuestPhone({ name, status });
     server.addPhoto({ task: event.tasks[0], author: user });
     server.addPhoto({ task: event.tasks[0], stars: [5, 4] });
     server.addPhoto({ task: event.tasks[1], stars: [3] });
-    const app = await renderApp({ server, token: user.token });
-    fireEvent.press(await screen.findByText(name));
+    const app = await openEvent();
     if (status === 'ended') {
         await pressButton('Skip');
     }
@@ -21,6 +17,29 @@ async function openDownloadScreen({ name = 'Summer party', status = 'live' } = {
     await screen.findByText('Keep the memories');
     return app;
 }
+
+describe.each(['Save to phone', /ZIP/])('the screen during "%s"', (buttonName) => {
+    async function startSlowDownload() {
+        const { server, services } = await openDownloadScreen();
+        server.setMode({ type: 'slow', delayMs: 60_000 }, /GET .*(media|archive)/);
+        await pressButton(buttonName);
+        return services;
+    }
+
+    test('is kept awake', async () => {
+        const { systemSettings } = await startSlowDownload();
+
+        expect(systemSettings.isScreenKeptAwake).toBe(true);
+    });
+
+    test('may lock again after "Cancel"', async () => {
+        const { systemSettings } = await startSlowDownload();
+
+        await pressButton('Cancel');
+
+        expect(systemSettings.isScreenKeptAwake).toBe(false);
+    });
+});
 
 describe('saving to the phone', () => {
     test('saves every photo', async () => {
@@ -72,6 +91,20 @@ describe('saving to the phone', () => {
         expect(services.photoLibrary.savedUris).toHaveLength(3);
     });
 
+    test('a retry saves nothing twice although the saved ids cannot be stored', async () => {
+        const { server, services } = await openDownloadScreen();
+        jest.spyOn(services.keyValueStorage, 'set').mockImplementation(() => {
+            throw new Error('ENOSPC: no space left on device');
+        });
+        server.dropNextReply(/GET \/media/);
+        await pressButton('Save to phone');
+
+        await pressButton('Retry');
+
+        await screen.findByText('All saved');
+        expect(services.photoLibrary.savedUris).toHaveLength(3);
+    });
+
     test('a cancelled run can be resumed', async () => {
         const { server, services } = await openDownloadScreen();
         server.setMode({ type: 'slow', delayMs: 60_000 }, /GET \/media/);
@@ -91,7 +124,7 @@ describe('saving to the phone', () => {
         await pressButton('Save to phone');
         await screen.findByText('All saved');
         await restart();
-        fireEvent.press(await screen.findByText('Summer party'));
+        await pressText('Summer party');
         await pressButton('Event menu');
         await pressButton('Download all photos');
 
@@ -151,12 +184,9 @@ describe('the ZIP', () => {
 });
 
 test('the expiry notice leads to the screen', async () => {
-    const server = new InMemoryServer();
-    const user = server.createUser();
-    const event = server.createEvent({ status: 'expiring', guests: [user] });
+    const { server, event, openEvent } = createGuestPhone({ status: 'expiring' });
     server.addPhoto({ task: event.tasks[0] });
-    await renderApp({ server, token: user.token });
-    fireEvent.press(await screen.findByText(event.name));
+    await openEvent();
 
     await pressButton(/Photos are deleted in 2 days/);
 

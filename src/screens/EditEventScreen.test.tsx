@@ -1,23 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { InMemoryServer, pickDateTime, pressBackButton, renderApp } from '../../dev/testing';
-
-async function pressButton(name: string | RegExp) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { createHostPhone, InMemoryServer, pickDateTime, pressBackButton, pressButton } from '../../dev/testing';
 
 /** The event runs from 14:00 to 20:00 on 17 July 2027, and "The first dance" from 18:00 to 19:00. */
 async function openEditScreen(now = '2027-07-10T12:00+02:00') {
     const server = new InMemoryServer();
     server.setClock(now);
-    const host = server.createUser({ nickname: 'Lena' });
     const tasks = [
         { title: 'The first dance', opensAt: '2027-07-17T18:00+02:00', closesAt: '2027-07-17T19:00+02:00' },
         { title: 'Best dance move' },
     ];
-    const event = server.createEvent({ host, startsAt: '2027-07-17T14:00+02:00', tasks });
-    await renderApp({ server, token: host.token });
-    await pressButton(/Lena & Jonas/);
+    const { event, openEvent } = createHostPhone({ startsAt: '2027-07-17T14:00+02:00', tasks }, server);
+    await openEvent();
     await pressButton('Event menu');
     await pressButton('Event settings');
     await pressButton(/Name and times/);

@@ -1,18 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { EventOptions } from '../../dev/InMemoryServer/fixtures';
-import { InMemoryServer, renderApp } from '../../dev/testing';
-
-async function pressButton(name: string | RegExp) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { createHostPhone, EventOptions, pressButton } from '../../dev/testing';
 
 async function openTaskEditor(options: EventOptions = {}) {
-    const server = new InMemoryServer();
-    const host = server.createUser({ nickname: 'Lena' });
-    const event = server.createEvent({ host, status: 'upcoming', ...options });
-    await renderApp({ server, token: host.token });
-    await pressButton(/Lena & Jonas/);
+    const { server, event, openEvent } = createHostPhone({ status: 'upcoming', ...options });
+    await openEvent();
     await pressButton('Event menu');
     await pressButton('Event settings');
     await pressButton(/^Tasks/);

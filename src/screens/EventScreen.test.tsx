@@ -1,15 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { InMemoryServer, renderApp, swipeToPage } from '../../dev/testing';
+import { createGuestPhone, createHostPhone, pressButton, swipeToPage } from '../../dev/testing';
 
 async function openEvent({ status = 'live', role = 'guest' } = {}) {
-    const server = new InMemoryServer();
-    const user = server.createUser();
-    const event = server.createEvent({ status, ...(role === 'host' ? { host: user } : { guests: [user] }) });
-    await renderApp({ server, token: user.token });
-    fireEvent.press(await screen.findByText(event.name));
+    const phone = role === 'host' ? createHostPhone({ status }) : createGuestPhone({ status });
+    await phone.openEvent();
     await screen.findByRole('tab', { name: 'Tasks' });
-    return server;
+    return phone.server;
 }
 
 test.each([
@@ -53,7 +50,7 @@ test.each([
 ])('the menu of a %s has %i entry for the settings', async (role, expectedCount) => {
     await openEvent({ role });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Event menu' }));
+    await pressButton('Event menu');
 
     await screen.findByRole('button', { name: 'Invite guests' });
     expect(screen.queryAllByRole('button', { name: 'Event settings' })).toHaveLength(expectedCount);

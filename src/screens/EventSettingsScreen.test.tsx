@@ -1,19 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { InMemoryServer, renderApp } from '../../dev/testing';
-import { pressButton } from '../../dev/testing/userActions';
+import { createHostPhone, InMemoryServer, pressButton } from '../../dev/testing';
 
 function createHostedEvent({ status = 'live', guestNames = ['Anna'] } = {}) {
     const server = new InMemoryServer();
-    const host = server.createUser({ nickname: 'Lena' });
     const guests = guestNames.map((nickname) => server.createUser({ nickname }));
-    const event = server.createEvent({ name: 'Summer party', status, host, guests });
-    return { server, event, guests, token: host.token };
+    return createHostPhone({ status, guests, name: 'Summer party' }, server);
 }
 
 async function openSettings(fixture = createHostedEvent()) {
-    const app = await renderApp(fixture);
-    fireEvent.press(await screen.findByText('Summer party'));
+    const app = await fixture.openEvent();
     await pressButton('Event menu');
     await pressButton('Event settings');
     await screen.findByText('Name and times');

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { InMemoryServer, pressBackButton, renderApp } from '../../dev/testing';
+import { createGuestPhone, InMemoryServer, pressBackButton, pressButton, renderApp } from '../../dev/testing';
 
 async function renderEmptyHome() {
     const server = new InMemoryServer();
@@ -18,23 +18,17 @@ test.each([
     ['expiring', 'Expiring in 2 days'],
     ['purged', 'Photos expired'],
 ] as const)('an event that is %s has the chip "%s"', async (status, expectedChip) => {
-    const server = new InMemoryServer();
-    const user = server.createUser();
-    server.createEvent({ status, guests: [user] });
-
-    await renderApp({ server, token: user.token });
+    await createGuestPhone({ status }).launchApp();
 
     expect(await screen.findByText(expectedChip)).toBeOnTheScreen();
 });
 
 test('a live event counts the tasks that have the user’s own photo', async () => {
-    const server = new InMemoryServer();
-    const user = server.createUser();
-    const { tasks } = server.createEvent({ guests: [user] });
-    server.addPhoto({ task: tasks[0], author: user });
-    server.addPhoto({ task: tasks[1] });
+    const { server, event, user, launchApp } = createGuestPhone();
+    server.addPhoto({ task: event.tasks[0], author: user });
+    server.addPhoto({ task: event.tasks[1] });
 
-    await renderApp({ server, token: user.token });
+    await launchApp();
 
     expect(await screen.findByText('1 of 3 tasks')).toBeOnTheScreen();
 });
@@ -61,7 +55,7 @@ test('pulling down loads the events again', async () => {
 test('returning to Home loads the events again', async () => {
     const { server, services, user } = await renderEmptyHome();
     services.liveUpdates.isSocketDown = true;
-    fireEvent.press(screen.getByRole('button', { name: 'Join event' }));
+    await pressButton('Join event');
     server.createEvent({ name: 'Summer party', guests: [user] });
 
     await pressBackButton();

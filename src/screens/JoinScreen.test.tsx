@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { InMemoryServer, pressBackButton, renderApp } from '../../dev/testing';
+import { InMemoryServer, pressBackButton, pressButton, renderApp } from '../../dev/testing';
 
 const NOT_FOUND_MESSAGE = 'Event not found or no longer available';
 const JOIN_REQUEST = /events\/join/;
@@ -10,7 +10,7 @@ async function openJoinScreen() {
     const user = server.createUser();
     const event = server.createEvent({ joinCode: 'K7P2QX' });
     const app = await renderApp({ server, token: user.token });
-    fireEvent.press(await screen.findByRole('button', { name: 'Join event' }));
+    await pressButton('Join event');
     return { ...app, user, event };
 }
 

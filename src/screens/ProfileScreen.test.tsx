@@ -1,20 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServices, InMemoryServer, renderApp } from '../../dev/testing';
-import { pressButton } from '../../dev/testing/userActions';
+import { createGuestPhone, createHostPhone, pressButton, UPLOAD_REQUEST } from '../../dev/testing';
 
-function createPhone({ role = 'guest', status = 'live' } = {}) {
-    const server = new InMemoryServer();
-    const user = server.createUser({ nickname: 'Jil' });
-    const members = role === 'host' ? { host: user } : { guests: [user] };
-    const event = server.createEvent({ name: 'Summer party', status, ...members });
-    const services = createFakeServices(server);
-    services.tokenStorage.token = user.token;
-    return { server, user, event, services };
-}
+const EVENT_OPTIONS = { name: 'Summer party' };
 
-async function openProfile(phone = createPhone()) {
-    await renderApp(phone);
+async function openProfile(phone = createGuestPhone(EVENT_OPTIONS)) {
+    await phone.launchApp();
     await pressButton('Profile');
     await screen.findByRole('button', { name: 'Change nickname' });
     return phone;
@@ -65,6 +56,15 @@ describe('the language', () => {
         expect(await screen.findByText('Meine Daten löschen')).toBeOnTheScreen();
     });
 
+    test('changes although a full disk cannot store it', async () => {
+        const { services } = await openProfile();
+        services.disk.isFull = true;
+
+        fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
+
+        expect(await screen.findByText('Meine Daten löschen')).toBeOnTheScreen();
+    });
+
     test('chosen offline reaches the server on reconnect', async () => {
         const { services, user } = await openProfile();
         act(() => services.networkStatus.setConnected(false));
@@ -103,7 +103,7 @@ describe('leaving an event', () => {
     });
 
     test('is not offered to the host', async () => {
-        await openProfile(createPhone({ role: 'host' }));
+        await openProfile(createHostPhone(EVENT_OPTIONS));
 
         await screen.findByRole('button', { name: /Summer party/ });
 
@@ -112,7 +112,7 @@ describe('leaving an event', () => {
 });
 
 test('a host deletes an expired event here', async () => {
-    const { server } = await openProfile(createPhone({ role: 'host', status: 'purged' }));
+    const { server } = await openProfile(createHostPhone({ ...EVENT_OPTIONS, status: 'purged' }));
 
     await pressButton('Delete Summer party');
     await pressButton('Delete for everyone');
@@ -130,7 +130,7 @@ test('a legal page opens in the language of the app', async () => {
 });
 
 test('notifications that the system has blocked lead to its settings', async () => {
-    const phone = createPhone();
+    const phone = createGuestPhone(EVENT_OPTIONS);
     phone.services.localNotifications.permission.status = 'denied';
     await openProfile(phone);
 
@@ -154,7 +154,7 @@ describe('deleting the data', () => {
     }
 
     test('names the hosted events that go with it', async () => {
-        await openProfile(createPhone({ role: 'host' }));
+        await openProfile(createHostPhone(EVENT_OPTIONS));
 
         await pressButton('Delete my data');
 
@@ -199,6 +199,31 @@ describe('deleting the data', () => {
 
         await screen.findByText('Your data has been deleted');
         expect(services.photoFiles.persistedFiles.size).toBe(0);
+    });
+
+    test('discards the queued photo at the next launch after a lost reply', async () => {
+        const { server, services, launchApp } = await openProfileWithQueuedPhoto();
+        server.setMode({ type: 'refusing', status: 503 }, UPLOAD_REQUEST);
+        services.liveUpdates.isSocketDown = true;
+        server.dropNextReply(/DELETE \/me/);
+        await pressButton('Delete everything');
+        await screen.findByText(/^No connection/);
+
+        screen.unmount();
+        await launchApp();
+
+        await screen.findByRole('button', { name: 'Continue' });
+        expect(services.photoFiles.persistedFiles.size).toBe(0);
+    });
+
+    test('is confirmed although the image cache cannot be emptied', async () => {
+        const { services } = await openProfile();
+        jest.spyOn(services.imageCache, 'clear').mockRejectedValue(new Error('The cache directory is busy'));
+
+        await pressButton('Delete my data');
+        await pressButton('Delete everything');
+
+        expect(await screen.findByText('Your data has been deleted')).toBeOnTheScreen();
     });
 
     test('keeps the queued photo when the server refuses', async () => {

@@ -1,13 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createGalleryFixture, getImages, openEvent, pressStars } from '../../dev/testing/gallery';
-import { pressButton } from '../../dev/testing/userActions';
+import { createGalleryFixture, getImages, pressButton, pressStars, pressText, selectTab } from '../../dev/testing';
 
 const QUEUE_REQUEST = /^GET \/events\/.*\/rating-queue$/;
 
 async function openQueue(fixture) {
-    const app = await openEvent(fixture);
-    fireEvent.press(await screen.findByText('Rate photos'));
+    const app = await fixture.openEvent();
+    await pressText('Rate photos');
     await screen.findByRole('button', { name: 'Skip' });
     return app;
 }
@@ -25,14 +24,14 @@ function getQueueOrder({ photos }) {
 
 describe('the way in', () => {
     test('the Tasks tab says how many photos are waiting', async () => {
-        await openEvent(createGalleryFixture(12));
+        await createGalleryFixture(12).openEvent();
 
         expect(await screen.findByText('12 are waiting for your stars')).toBeOnTheScreen();
     });
 
     test('the Winners tab opens the queue', async () => {
-        await openEvent(createGalleryFixture(2));
-        fireEvent.press(await screen.findByRole('tab', { name: 'Winners' }));
+        await createGalleryFixture(2).openEvent();
+        await selectTab('Winners');
 
         await pressButton('Rate 2 photos');
 
@@ -40,7 +39,7 @@ describe('the way in', () => {
     });
 
     test('offline, the card gives the reason and is no button', async () => {
-        const { services } = await openEvent(createGalleryFixture(2));
+        const { services } = await createGalleryFixture(2).openEvent();
         await screen.findByRole('button', { name: /Rate photos/ });
 
         act(() => services.networkStatus.setConnected(false));

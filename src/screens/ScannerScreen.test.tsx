@@ -1,23 +1,26 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { createFakeServices, InMemoryServer, renderApp, setAppState, type FakeServices } from '../../dev/testing';
+import {
+    createFakeServices,
+    InMemoryServer,
+    pressButton,
+    renderApp,
+    setAppState,
+    type FakeServices,
+} from '../../dev/testing';
 
 const APP_LINK = 'photochallenge://join/K7P2QX';
 
-function createPhone() {
+function createServicesWithEvent() {
     const services = createFakeServices(new InMemoryServer());
     services.server.createEvent({ joinCode: 'K7P2QX' });
     return services;
 }
 
-async function pressScanButton() {
-    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Scan QR' })));
-}
-
 async function openScanner(services: FakeServices) {
     await renderApp({ services, token: services.server.createUser().token });
-    fireEvent.press(await screen.findByRole('button', { name: 'Join event' }));
-    await pressScanButton();
+    await pressButton('Join event');
+    await pressButton('Scan QR');
 }
 
 async function scanQrCodes(services: FakeServices, ...texts: string[]) {
@@ -26,7 +29,7 @@ async function scanQrCodes(services: FakeServices, ...texts: string[]) {
 }
 
 test.each([APP_LINK, 'https://api.knipsfest.test/join/K7P2QX'])('scanning %s opens the event', async (link) => {
-    const services = createPhone();
+    const services = createServicesWithEvent();
     await openScanner(services);
 
     await scanQrCodes(services, link);
@@ -35,7 +38,7 @@ test.each([APP_LINK, 'https://api.knipsfest.test/join/K7P2QX'])('scanning %s ope
 });
 
 test('a code that the camera reports many times joins once', async () => {
-    const services = createPhone();
+    const services = createServicesWithEvent();
     await openScanner(services);
 
     await scanQrCodes(services, APP_LINK, APP_LINK, APP_LINK);
@@ -45,21 +48,21 @@ test('a code that the camera reports many times joins once', async () => {
 });
 
 test('the same code can be scanned again after a failed join', async () => {
-    const services = createPhone();
+    const services = createServicesWithEvent();
     services.server.setMode({ type: 'refusing', status: 503 }, /events\/join/);
     await openScanner(services);
     await scanQrCodes(services, APP_LINK);
     await screen.findByRole('alert');
     services.server.setMode({ type: 'normal' });
 
-    await pressScanButton();
+    await pressButton('Scan QR');
     await scanQrCodes(services, APP_LINK);
 
     expect(await screen.findByRole('tab', { name: 'Tasks' })).toBeOnTheScreen();
 });
 
 test('the camera is unmounted while another screen covers the scanner', async () => {
-    const services = createPhone();
+    const services = createServicesWithEvent();
     await openScanner(services);
     await screen.findByTestId('camera');
 
@@ -70,7 +73,7 @@ test('the camera is unmounted while another screen covers the scanner', async ()
 });
 
 test('a QR code that is no invitation gets a message', async () => {
-    const services = createPhone();
+    const services = createServicesWithEvent();
     await openScanner(services);
 
     await scanQrCodes(services, 'https://example.org/menu');
@@ -79,7 +82,7 @@ test('a QR code that is no invitation gets a message', async () => {
 });
 
 test('a camera that fails to start gets a message', async () => {
-    const services = createPhone();
+    const services = createServicesWithEvent();
     services.camera.isAvailable = false;
 
     await openScanner(services);
@@ -89,7 +92,7 @@ test('a camera that fails to start gets a message', async () => {
 
 describe('with the permission denied', () => {
     async function openDeniedScanner() {
-        const services = createPhone();
+        const services = createServicesWithEvent();
         services.cameraPermission.promptAnswer = 'denied';
         await openScanner(services);
         await screen.findByText('The camera is off');
@@ -99,7 +102,7 @@ describe('with the permission denied', () => {
     test('"Open settings" opens the system settings', async () => {
         const services = await openDeniedScanner();
 
-        fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+        await pressButton('Open settings');
 
         expect(services.systemSettings.openCount).toBe(1);
     });
@@ -107,7 +110,7 @@ describe('with the permission denied', () => {
     test('code entry stays available', async () => {
         await openDeniedScanner();
 
-        fireEvent.press(screen.getByRole('button', { name: 'Type the code instead' }));
+        await pressButton('Type the code instead');
 
         expect(screen.getByLabelText('Event code')).toBeOnTheScreen();
     });

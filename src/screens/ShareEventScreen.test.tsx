@@ -1,19 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { InMemoryServer, renderApp } from '../../dev/testing';
+import { createGuestPhone, createHostPhone, InMemoryServer, pressButton } from '../../dev/testing';
 
-async function pressButton(name: string | RegExp) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function openShareScreen(role: 'host' | 'guest' = 'host') {
+async function openShareScreen(createPhone = createHostPhone) {
     const server = new InMemoryServer();
     server.setClock('2027-07-10T12:00+02:00');
-    const users = { host: server.createUser({ nickname: 'Lena' }), guest: server.createUser() };
-    const startsAt = '2027-07-17T14:00+02:00';
-    const event = server.createEvent({ host: users.host, guests: [users.guest], joinCode: 'K7P2QX', startsAt });
-    const app = await renderApp({ server, token: users[role].token });
-    await pressButton(/Lena & Jonas/);
+    const { event, openEvent } = createPhone({ joinCode: 'K7P2QX', startsAt: '2027-07-17T14:00+02:00' }, server);
+    const app = await openEvent();
     await pressButton('Event menu');
     await pressButton('Invite guests');
     await screen.findByText('K7P2QX');
@@ -61,7 +54,7 @@ test('a confirmed reset shows the new code', async () => {
 });
 
 test('a guest cannot reset the code', async () => {
-    await openShareScreen('guest');
+    await openShareScreen(createGuestPhone);
 
     expect(screen.queryByRole('button', { name: 'Reset code' })).toBeNull();
 });

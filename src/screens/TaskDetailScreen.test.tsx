@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createGuestPhone } from '../../dev/testing/tasks';
-import { pressButton } from '../../dev/testing/userActions';
+import { createGuestPhone, pressButton } from '../../dev/testing';
 import { HOUR_MS, MINUTE_MS } from '../utils/duration';
 
 async function openTaskWithRatedPhoto(closesAt?: number) {

@@ -1,21 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 
-import { swipeToPage } from '../../dev/testing';
 import {
     addPhotoBy,
     createGalleryFixture,
+    createGuestPhone,
+    createHostPhone,
     getImages,
-    openEvent,
     openGallery,
     openViewer,
-} from '../../dev/testing/gallery';
-import { pressButton } from '../../dev/testing/userActions';
-
-function createHostFixture(photoCount) {
-    const fixture = createGalleryFixture(photoCount);
-    return { ...fixture, user: fixture.event.host };
-}
+    pressButton,
+    pressText,
+    swipeToPage,
+} from '../../dev/testing';
 
 async function selectMenuItem(name) {
     await pressButton('Photo options');
@@ -188,7 +185,7 @@ describe('the menu', () => {
     });
 
     test('lets the host remove a photo, and then shows the next one', async () => {
-        const fixture = createHostFixture(2);
+        const fixture = createGalleryFixture(2, createHostPhone());
         await openViewer(fixture);
         await selectMenuItem('Remove photo');
         await screen.findByText('Remove this photo?');
@@ -212,7 +209,7 @@ describe('the menu', () => {
     });
 
     test('does not remove the next photo when the confirmed one has just disappeared', async () => {
-        const fixture = createHostFixture(2);
+        const fixture = createGalleryFixture(2, createHostPhone());
         await openViewer(fixture);
         await selectMenuItem('Remove photo');
         await screen.findByText('Remove this photo?');
@@ -227,10 +224,10 @@ describe('the menu', () => {
 });
 
 test('the own photo of a task opens offline', async () => {
-    const fixture = createGalleryFixture(0);
+    const fixture = createGuestPhone();
     fixture.server.addPhoto({ task: fixture.event.tasks[0], author: fixture.user, stars: [5, 3] });
-    const { services } = await openEvent(fixture);
-    fireEvent.press(await screen.findByText('The first dance'));
+    const { services } = await fixture.openEvent();
+    await pressText('The first dance');
     act(() => services.networkStatus.setConnected(false));
 
     await pressButton(/your photo/i);

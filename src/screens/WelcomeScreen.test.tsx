@@ -1,20 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createFakeServices, InMemoryServer, renderApp } from '../../dev/testing';
+import { createFakeServices, InMemoryServer, pressButton, renderApp } from '../../dev/testing';
 
 function typeNickname(nickname: string) {
     fireEvent.changeText(screen.getByLabelText('What should we call you?'), nickname);
-}
-
-function pressButton(name: string) {
-    fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('a valid nickname creates a session and leads to Home', async () => {
     const { server } = await renderApp();
 
     typeNickname('  Jil ');
-    pressButton('Continue');
+    await pressButton('Continue');
 
     await screen.findByRole('button', { name: 'Join event' });
     expect(server.getUsers()).toMatchObject([{ nickname: 'Jil' }]);
@@ -40,11 +36,11 @@ test('a failed session can be retried', async () => {
     const { server } = await renderApp();
     server.setMode({ type: 'refusing', status: 503 });
     typeNickname('Jil');
-    pressButton('Continue');
+    await pressButton('Continue');
     await screen.findByText('Knipsfest is unavailable right now. Please try again shortly.');
     server.setMode({ type: 'normal' });
 
-    pressButton('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByRole('button', { name: 'Join event' })).toBeOnTheScreen();
 });
@@ -67,7 +63,7 @@ test('an invitation link that was opened before Welcome joins after it', async (
     await screen.findByText('You’re invited!');
 
     typeNickname('Jil');
-    pressButton('Continue');
+    await pressButton('Continue');
 
     expect(await screen.findByRole('tab', { name: 'Tasks' })).toBeOnTheScreen();
 });

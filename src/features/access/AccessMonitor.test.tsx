@@ -1,9 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { InMemoryServer, pressBackButton, renderApp, setAppState } from '../../../dev/testing';
-import { pressButton } from '../../../dev/testing/userActions';
+import {
+    advanceAppTime,
+    createGuestPhone,
+    jumpClocks,
+    pressBackButton,
+    pressButton,
+    selectTab,
+    setAppState,
+} from '../../../dev/testing';
 import { QUERY_CACHE_STORAGE_KEY } from '../../api/queryPersistence';
 import { DAY_MS } from '../../utils/duration';
+import { MAX_FIRST_REFRESH_DELAY_MS } from '../liveUpdates/RefreshScheduler';
 
 const EVENT_NAME = 'Summer party';
 const DENIED_TITLE = 'You no longer have access';
@@ -15,22 +23,18 @@ async function readSavedCache(services) {
     return services.keyValueStorage.get(QUERY_CACHE_STORAGE_KEY);
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 async function openHome(eventOptions = {}) {
-    const server = new InMemoryServer();
-    const user = server.createUser();
-    const event = server.createEvent({ name: EVENT_NAME, guests: [user], ...eventOptions });
-    const photo = server.addPhoto({ task: event.tasks[0] });
-    const app = await renderApp({ server, token: user.token });
+    const phone = createGuestPhone({ name: EVENT_NAME, ...eventOptions });
+    const photo = phone.server.addPhoto({ task: phone.event.tasks[0] });
+    const app = await phone.launchApp();
     await screen.findByText(EVENT_NAME);
-    return { ...app, user, event, photo };
+    return { ...phone, ...app, photo };
 }
 
-async function openGallery() {
+async function openLoadedGallery() {
     const app = await openHome();
     fireEvent.press(screen.getByText(EVENT_NAME));
-    fireEvent.press(await screen.findByRole('tab', { name: 'Gallery' }));
+    await selectTab('Gallery');
     await screen.findByRole('button', { name: /^Photo by Marie/ });
     return app;
 }
@@ -44,7 +48,7 @@ async function openHomeAfterRemoval() {
 
 describe('a removed guest', () => {
     test('sees the message at once, with no photo on any screen beneath', async () => {
-        const { server, event, user } = await openGallery();
+        const { server, event, user } = await openLoadedGallery();
         await pressButton(/^Photo by Marie/);
 
         act(() => server.removeMember(event, user));
@@ -54,7 +58,7 @@ describe('a removed guest', () => {
     });
 
     test('keeps nothing of the event but its name in the saved cache', async () => {
-        const { server, services, event, user, photo } = await openGallery();
+        const { server, services, event, user, photo } = await openLoadedGallery();
         expect(await readSavedCache(services)).toContain(photo.id);
 
         act(() => server.removeMember(event, user));
@@ -88,18 +92,18 @@ describe('a removed guest', () => {
     });
 
     test('sends no further request while the message is shown', async () => {
-        const { server, event, user } = await openGallery();
+        const { server, event, user } = await openLoadedGallery();
         act(() => server.removeMember(event, user));
         await screen.findByText(DENIED_TITLE);
         const requestCount = server.requests.length;
 
-        await act(() => new Promise((resolve) => setTimeout(resolve, 1500)));
+        await advanceAppTime(MAX_FIRST_REFRESH_DELAY_MS);
 
         expect(server.requests.slice(requestCount)).toEqual([]);
     });
 
     test('learns of it from a refused rating while the socket is down', async () => {
-        const { server, services, event, user } = await openGallery();
+        const { server, services, event, user } = await openLoadedGallery();
         await pressButton(/^Photo by Marie/);
         services.liveUpdates.isSocketDown = true;
         server.removeMember(event, user);
@@ -113,7 +117,7 @@ describe('a removed guest', () => {
         ['the button', () => pressButton('Back to my events')],
         ["Android's back button", pressBackButton],
     ])('returns from a nested screen straight to Home with %s', async (_name, goBack) => {
-        const { server, event, user } = await openGallery();
+        const { server, event, user } = await openLoadedGallery();
         await pressButton(/^Photo by Marie/);
         act(() => server.removeMember(event, user));
         await screen.findByText(DENIED_TITLE);
@@ -170,26 +174,21 @@ test('a list reply that predates the join does not end the access', async () => 
 });
 
 describe('at purgeAt', () => {
-    function advancePhoneClock(durationMs) {
-        const getRealNow = Date.now;
-        jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() + durationMs);
-    }
-
     test('an open gallery turns into "Photos expired" while offline', async () => {
-        const { services } = await openGallery();
+        const { services } = await openLoadedGallery();
         act(() => services.networkStatus.setConnected(false));
 
-        advancePhoneClock(31 * DAY_MS);
+        jumpClocks(31 * DAY_MS);
 
         expect(await screen.findByRole('heading', { name: 'Photos expired' })).toBeOnTheScreen();
     });
 
     test('the photos leave the saved cache while offline', async () => {
-        const { services, photo } = await openGallery();
+        const { services, photo } = await openLoadedGallery();
         expect(await readSavedCache(services)).toContain(photo.id);
         act(() => services.networkStatus.setConnected(false));
 
-        advancePhoneClock(31 * DAY_MS);
+        jumpClocks(31 * DAY_MS);
 
         await screen.findByRole('heading', { name: 'Photos expired' });
         expect(await readSavedCache(services)).not.toContain(photo.id);

@@ -13,10 +13,10 @@ import { IconButton } from '../../components/molecules/IconButton';
 import { StateMessage } from '../../components/molecules/StateMessage';
 import { useShowToast } from '../../components/molecules/Toast';
 import { useTranslation } from '../../i18n/useTranslation';
+import { isDiskFull } from '../../services/isDiskFull';
 import type { CameraHandle, CameraViewProps } from '../../services/ports';
 import { useServices } from '../../services/ServicesContext';
 import { colors, radii, spacing, withOpacity } from '../../theme';
-import { isDiskFull } from '../uploads/resizeEntryFile';
 import { CaptureLayout } from './CaptureLayout';
 
 export type CameraSettings = Required<Pick<CameraViewProps, 'facing' | 'flash'>>;

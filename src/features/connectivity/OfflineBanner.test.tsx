@@ -1,24 +1,24 @@
-import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
-import { InMemoryServer, renderApp, setAppState } from '../../../dev/testing';
-import { setUpFakeTime } from '../../../dev/testing/fakeTime';
-import { advanceAppTime, createGuestPhone } from '../../../dev/testing/tasks';
-import { pressButton } from '../../../dev/testing/userActions';
+import {
+    advanceAppTime,
+    createGuestPhone,
+    InMemoryServer,
+    pressButton,
+    renderApp,
+    selectTab,
+    setAppState,
+    type Phone,
+} from '../../../dev/testing';
 import { PROBE_INTERVAL_MS, PROBE_TIMEOUT_MS } from '../../api/connectivity';
 import { QUERY_CACHE_STORAGE_KEY } from '../../api/queryPersistence';
 import { HOUR_MS, MINUTE_MS } from '../../utils/duration';
 
-setUpFakeTime();
-
 const BANNER = 'Offline – showing saved data';
 const EVENT_NAME = /Lena & Jonas/;
 
-async function selectTab(name: string) {
-    fireEvent.press(await screen.findByRole('tab', { name }));
-}
-
 describe('a cold start without a network', () => {
-    async function restartOffline(phone: ReturnType<typeof createGuestPhone>) {
+    async function restartOffline(phone: Phone) {
         screen.unmount();
         phone.services.networkStatus.setConnected(false);
         await phone.openEvent();

@@ -1,7 +1,7 @@
 import type { TranslationKey } from '../../i18n/translate';
 import { useTranslation } from '../../i18n/useTranslation';
+import { isDiskFull } from '../../services/isDiskFull';
 import { useServices } from '../../services/ServicesContext';
-import { isDiskFull } from '../uploads/resizeEntryFile';
 
 /** Returns a function that explains a failed download: a full disk where that is the cause, otherwise `key`'s text. */
 export function useFailureMessage(): (key: TranslationKey) => string {

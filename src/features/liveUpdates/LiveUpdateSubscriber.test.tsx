@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { setAppState } from '../../../dev/testing';
-import { setUpFakeTime } from '../../../dev/testing/fakeTime';
-import { advanceAppTime, createGuestPhone } from '../../../dev/testing/tasks';
-import { pressButton } from '../../../dev/testing/userActions';
+import {
+    advanceAppTime,
+    createGuestPhone,
+    EVENT_REQUEST,
+    openGallery,
+    pressButton,
+    setAppState,
+} from '../../../dev/testing';
 import { MINUTE_MS, SECOND_MS } from '../../utils/duration';
 import { MAX_FIRST_REFRESH_DELAY_MS, POLL_INTERVAL_MS } from './RefreshScheduler';
-
-setUpFakeTime();
-
-const EVENT_REQUEST = /^GET \/events\/[^/]+$/;
 
 /** Opens the Tasks tab, where the row of a closed task shows its photo count. */
 async function openEventWithClosedTask() {
@@ -143,4 +143,66 @@ test('returning to the foreground catches up, however short the absence', async 
     await advanceAppTime(MAX_FIRST_REFRESH_DELAY_MS);
 
     expect(screen.getByText('1 photo')).toBeOnTheScreen();
+});
+
+test('the removal of the cover photo causes no request ahead of the scheduled refresh', async () => {
+    const phone = createGuestPhone();
+    const photo = phone.server.addPhoto({ task: phone.event.tasks[0] });
+    await phone.launchApp();
+    await pressButton('Profile');
+    await advanceAppTime(SECOND_MS);
+    phone.server.requests.length = 0;
+
+    act(() => phone.server.removePhoto(photo));
+    await advanceAppTime(SECOND_MS);
+
+    expect(phone.server.requests).toEqual([]);
+});
+
+test('with the socket down, polling finds that the open photo was removed', async () => {
+    const { server, services, event, user, openTask } = createGuestPhone();
+    const photo = server.addPhoto({ task: event.tasks[0], author: user });
+    await openTask();
+    await pressButton('Open your photo');
+    await advanceAppTime(0);
+    services.liveUpdates.isSocketDown = true;
+
+    server.removePhoto(photo);
+    await advanceAppTime(POLL_INTERVAL_MS + MAX_FIRST_REFRESH_DELAY_MS);
+
+    expect(screen.getByText('This photo is no longer available.')).toBeOnTheScreen();
+});
+
+describe('at the end of the event, with the socket down', () => {
+    const REMAINING_MS = 10 * SECOND_MS;
+
+    afterEach(() => jest.mocked(Math.random).mockRestore());
+
+    async function openGalleryUntilEnd() {
+        jest.spyOn(Math, 'random').mockReturnValue(0.99);
+        const endsAt = Date.now() + REMAINING_MS;
+        const phone = createGuestPhone({ endsAt });
+        phone.server.addPhoto({ task: phone.event.tasks[0], stars: [5] });
+        phone.services.liveUpdates.isSocketDown = true;
+        await openGallery(phone);
+        await screen.findByLabelText('Photo by Marie');
+        await advanceAppTime(endsAt - Date.now() - SECOND_MS);
+        phone.server.requests.length = 0;
+        await advanceAppTime(SECOND_MS);
+        return phone;
+    }
+
+    test('the requests wait for a random delay', async () => {
+        const { server } = await openGalleryUntilEnd();
+
+        await advanceAppTime(SECOND_MS);
+
+        expect(server.requests).toEqual([]);
+    });
+
+    test('the winning photo gets its crown', async () => {
+        await openGalleryUntilEnd();
+
+        expect(await screen.findByLabelText('Photo by Marie, Winner')).toBeOnTheScreen();
+    });
 });

@@ -1,28 +1,25 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { InMemoryServer, renderApp } from '../../../dev/testing';
-import { pressButton } from '../../../dev/testing/userActions';
+import { createGuestPhone, pressButton, pressText, selectTab } from '../../../dev/testing';
 
 function countPhotos() {
     return screen.queryAllByRole('button', { name: /^Photo by Marie/ }).length;
 }
 
-async function openGallery() {
-    fireEvent.press(await screen.findByText('Lena & Jonas'));
-    fireEvent.press(await screen.findByRole('tab', { name: 'Gallery' }));
+async function findGalleryPhotos() {
+    await pressText('Lena & Jonas');
+    await selectTab('Gallery');
     return screen.findAllByRole('button', { name: /^Photo by Marie/ });
 }
 
 /** Opens the viewer's menu on the newest of `photoCount` photos by Marie. The gallery also has one by Tom. */
 async function openPhotoMenu(photoCount = 1) {
-    const server = new InMemoryServer();
-    const user = server.createUser();
+    const { server, event, launchApp } = createGuestPhone();
     const author = server.createUser({ nickname: 'Marie' });
-    const event = server.createEvent({ guests: [user] });
     server.addPhoto({ task: event.tasks[0], author: server.createUser({ nickname: 'Tom' }) });
     const photos = event.tasks.slice(0, photoCount).map((task) => server.addPhoto({ task, author }));
-    await renderApp({ server, token: user.token });
-    fireEvent.press((await openGallery())[0]);
+    await launchApp();
+    fireEvent.press((await findGalleryPhotos())[0]);
     await pressButton('Photo options');
     return { server, photos };
 }
@@ -103,6 +100,6 @@ describe('hiding a member', () => {
         await screen.findByText('Nobody is hidden');
         await pressButton('Back');
         await pressButton('Back');
-        expect(await openGallery()).toHaveLength(2);
+        expect(await findGalleryPhotos()).toHaveLength(2);
     });
 });

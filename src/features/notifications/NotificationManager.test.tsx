@@ -1,26 +1,21 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FAKE_PUSH_TOKEN } from '../../../dev/FakePushService';
-import { createFakeServices, InMemoryServer, renderApp, setAppState } from '../../../dev/testing';
-import { pressButton } from '../../../dev/testing/userActions';
+import { createGuestPhone, pressButton, pressText, renderApp, setAppState } from '../../../dev/testing';
 import { HOUR_MS } from '../../utils/duration';
 
 function getScheduledIds(services) {
     return services.localNotifications.scheduled.map(({ id }) => id);
 }
 
-function createPhone({ permission = 'granted' } = {}) {
-    const server = new InMemoryServer();
-    const user = server.createUser();
-    const event = server.createEvent({ guests: [user] });
-    const services = createFakeServices(server);
-    services.tokenStorage.token = user.token;
-    services.localNotifications.permission.status = permission;
-    return { server, user, event, services };
+function createPhoneWithPermission(permission = 'granted') {
+    const phone = createGuestPhone();
+    phone.services.localNotifications.permission.status = permission;
+    return phone;
 }
 
-async function launchWithSchedule(phone = createPhone()) {
-    const app = await renderApp(phone);
+async function launchWithSchedule(phone = createPhoneWithPermission()) {
+    const app = await phone.launchApp();
     await waitFor(() => expect(phone.services.localNotifications.scheduled).toHaveLength(2));
     return { ...phone, ...app };
 }
@@ -82,7 +77,7 @@ describe('scheduling', () => {
     });
 
     test('a permission granted in the system settings takes effect on return', async () => {
-        const { services, event } = createPhone({ permission: 'denied' });
+        const { services, event } = createPhoneWithPermission('denied');
         await renderApp({ services });
         await screen.findByText(event.name);
 
@@ -112,7 +107,7 @@ describe('push', () => {
     });
 
     test('the token is cleared once the permission is withdrawn', async () => {
-        const { server, services, user } = createPhone({ permission: 'denied' });
+        const { server, services, user } = createPhoneWithPermission('denied');
         user.pushToken = FAKE_PUSH_TOKEN;
         simulatePushGateway(server, services, user);
 
@@ -122,7 +117,7 @@ describe('push', () => {
     });
 
     test('registering replaces the local expiry reminder', async () => {
-        const { server, services, user, event } = createPhone();
+        const { server, services, user, event } = createPhoneWithPermission();
         simulatePushGateway(server, services, user);
 
         await renderApp({ services });
@@ -141,7 +136,7 @@ describe('push', () => {
 });
 
 test('a tap that launches the app opens the task', async () => {
-    const { services, event } = createPhone();
+    const { services, event } = createPhoneWithPermission();
     services.localNotifications.launchTarget = { eventId: event.id, taskId: event.tasks[0].id };
 
     await renderApp({ services });
@@ -151,9 +146,9 @@ test('a tap that launches the app opens the task', async () => {
 
 describe('the permission prompt', () => {
     async function launchWithoutPermission() {
-        const phone = createPhone({ permission: 'undetermined' });
-        const app = await renderApp(phone);
-        fireEvent.press(await screen.findByText(phone.event.name));
+        const phone = createPhoneWithPermission('undetermined');
+        const app = await phone.launchApp();
+        await pressText(phone.event.name);
         await screen.findByText('Don’t miss a moment');
         return { ...phone, ...app };
     }
@@ -177,7 +172,7 @@ describe('the permission prompt', () => {
         await pressButton('No thanks');
 
         await restart();
-        fireEvent.press(await screen.findByText(event.name));
+        await pressText(event.name);
 
         await screen.findByText('The first dance');
         expect(screen.queryByText('Don’t miss a moment')).toBeNull();

@@ -1,4 +1,4 @@
-import { InMemoryServer } from '../../../dev/InMemoryServer';
+import { InMemoryServer } from '../../../dev/testing';
 import { createTranslate } from '../../i18n/translate';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/duration';
 import { planNotifications } from './planNotifications';

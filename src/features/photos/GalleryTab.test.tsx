@@ -4,15 +4,16 @@ import { RefreshControl } from 'react-native';
 import {
     addPhotoBy,
     createGalleryFixture,
+    createGuestPhone,
     getCellLabels,
-    openEvent,
     openGallery,
+    PHOTO_LIST_REQUEST,
+    pressButton,
+    pressText,
     scrollGrid,
-    selectGalleryTab,
-} from '../../../dev/testing/gallery';
-import { pressButton } from '../../../dev/testing/userActions';
+    selectTab,
+} from '../../../dev/testing';
 
-const PHOTO_LIST_REQUEST = /^GET \/events\/.*\/photos$/;
 /** The last rows of the first page. */
 const PAGE_END_OFFSET = 1700;
 
@@ -23,7 +24,7 @@ test('shows the photos newest first', async () => {
 });
 
 test('marks the own photo with "You"', async () => {
-    const fixture = createGalleryFixture(0);
+    const fixture = createGuestPhone();
     fixture.server.addPhoto({ task: fixture.event.tasks[0], author: fixture.user });
 
     await openGallery(fixture);
@@ -41,12 +42,12 @@ test('shows the stars that the user gave', async () => {
 });
 
 test('marks the winner after the end', async () => {
-    const fixture = createGalleryFixture(2, { status: 'ended' });
+    const fixture = createGalleryFixture(2, createGuestPhone({ status: 'ended' }));
     fixture.server.addRating({ photo: fixture.photos[1] });
-    await openEvent(fixture);
+    await fixture.openEvent();
     await pressButton('Skip');
 
-    await selectGalleryTab();
+    await selectTab('Gallery');
 
     await waitFor(() => expect(getCellLabels()).toEqual(['Photo by Guest 1', 'Photo by Guest 2, Winner']));
 });
@@ -71,7 +72,7 @@ test('an empty filter leads back to all photos', async () => {
 });
 
 test('an empty gallery says what to do', async () => {
-    await openGallery(createGalleryFixture(0));
+    await openGallery(createGuestPhone());
 
     expect(await screen.findByText('Pick a task and take the very first one.')).toBeOnTheScreen();
 });
@@ -117,9 +118,9 @@ test('a failed next page can be retried', async () => {
 test('the task screen lists only the photos of other guests', async () => {
     const fixture = createGalleryFixture(1);
     fixture.server.addPhoto({ task: fixture.event.tasks[0], author: fixture.user });
-    await openEvent(fixture);
+    await fixture.openEvent();
 
-    fireEvent.press(await screen.findByText('The first dance'));
+    await pressText('The first dance');
 
     await screen.findByLabelText('Photo by Guest 1');
     expect(screen.getByText('From other guests · 1')).toBeOnTheScreen();
@@ -160,7 +161,7 @@ describe('a live update', () => {
         const fixture = await openScrolledGallery();
         act(() => void addPhotoBy(fixture, 'Marie'));
 
-        fireEvent.press(await screen.findByText('New photos'));
+        await pressText('New photos');
         scrollGrid(0);
 
         expect(await screen.findByLabelText('Photo by Marie')).toBeOnTheScreen();

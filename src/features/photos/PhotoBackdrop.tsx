@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Photo } from '../../api/types';
@@ -11,7 +12,7 @@ export interface PhotoBackdropProps {
 const BLUR_RADIUS = 40;
 
 /** Fills its parent with a dim, blurred copy of a photo, for the area that the photo itself leaves empty. */
-export function PhotoBackdrop({ photo }: PhotoBackdropProps) {
+export const PhotoBackdrop = memo(function PhotoBackdrop({ photo }: PhotoBackdropProps) {
     const { imageProps } = usePhotoImage(photo, 'thumbnail');
 
     return (
@@ -19,7 +20,7 @@ export function PhotoBackdrop({ photo }: PhotoBackdropProps) {
             {imageProps && <Image {...imageProps} blurRadius={BLUR_RADIUS} style={StyleSheet.absoluteFill} />}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     backdrop: { position: 'absolute', inset: 0, opacity: 0.45, pointerEvents: 'none' },

@@ -1,11 +1,16 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { createGalleryFixture, openEvent, openGallery } from '../../../dev/testing/gallery';
-import { pressButton } from '../../../dev/testing/userActions';
+import {
+    createGalleryFixture,
+    createGuestPhone,
+    jumpClocks,
+    openGallery,
+    PHOTO_LIST_REQUEST,
+    pressButton,
+} from '../../../dev/testing';
 import { MINUTE_MS } from '../../utils/duration';
 
-const PHOTO_LIST_REQUEST = /^GET \/events\/.*\/photos$/;
 const PHOTO_REQUEST = /^GET \/photos\//;
 
 function getCell() {
@@ -37,19 +42,11 @@ async function openLoadedGallery(photoCount = 1) {
     return { ...fixture, ...app };
 }
 
-/** Moves the clocks of the phone and the server together. */
-function advanceClocks(durationMs) {
-    const getRealNow = Date.now;
-    jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() + durationMs);
-}
-
-afterEach(() => jest.restoreAllMocks());
-
 test('a URL is renewed shortly before it expires, under the same cache key', async () => {
     await openLoadedGallery();
     const { source } = getCellImage().props;
 
-    advanceClocks(57 * MINUTE_MS);
+    jumpClocks(57 * MINUTE_MS);
 
     await waitFor(() => expect(getCellImage().props.source.uri).not.toBe(source.uri));
     expect(getCellImage().props.source.cacheKey).toBe(source.cacheKey);
@@ -59,7 +56,7 @@ test('a screen of expiring thumbnails is renewed with one request', async () => 
     const { server } = await openLoadedGallery(20);
     const { uri } = getCellImage().props.source;
 
-    advanceClocks(57 * MINUTE_MS);
+    jumpClocks(57 * MINUTE_MS);
 
     await waitFor(() => expect(getCellImage().props.source.uri).not.toBe(uri));
     expect(server.findRequests(PHOTO_LIST_REQUEST)).toHaveLength(1);
@@ -67,14 +64,14 @@ test('a screen of expiring thumbnails is renewed with one request', async () => 
 });
 
 test('the URL of a winning photo is renewed without any gallery', async () => {
-    const fixture = createGalleryFixture(1, { status: 'ended' });
+    const fixture = createGalleryFixture(1, createGuestPhone({ status: 'ended' }));
     fixture.server.addRating({ photo: fixture.photos[0] });
-    await openEvent(fixture);
+    await fixture.openEvent();
     await pressButton('Skip');
     await screen.findByText('The results are in');
     const [oldUri] = getImageUris();
 
-    advanceClocks(57 * MINUTE_MS);
+    jumpClocks(57 * MINUTE_MS);
 
     await waitFor(() => expect(getImageUris()).not.toContain(oldUri));
 });
@@ -82,7 +79,7 @@ test('the URL of a winning photo is renewed without any gallery', async () => {
 test('an expired URL still reaches the image cache while offline', async () => {
     const { services } = await openLoadedGallery();
     const { source } = getCellImage().props;
-    advanceClocks(120 * MINUTE_MS);
+    jumpClocks(120 * MINUTE_MS);
 
     act(() => services.networkStatus.setConnected(false));
 

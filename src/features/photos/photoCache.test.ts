@@ -64,6 +64,14 @@ test('removing a photo takes it off the list', () => {
     expect(getListedIds(queryClient)).toEqual(['b']);
 });
 
+test('removing the cover photo takes it off the event', () => {
+    const queryClient = createCache([EVENT_LIST_KEY, [{ id: 'event', coverPhoto: createPhoto('a') }]]);
+
+    removeCachedPhotos(queryClient, 'event', ['a']);
+
+    expect(queryClient.getQueryData(EVENT_LIST_KEY)).toEqual([{ id: 'event', coverPhoto: null }]);
+});
+
 test('removing a winning photo invalidates the winners', () => {
     const queryClient = createCache([WINNERS_KEY, { items: [{ photo: createPhoto('a') }] }]);
 

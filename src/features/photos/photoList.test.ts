@@ -8,8 +8,10 @@ import {
     showPendingPage,
 } from './photoList';
 
+/** A later letter is a newer photo. */
 function createPage(ids, nextCursor) {
-    return { items: ids.map((id) => ({ id, ratingCount: 0 })), nextCursor };
+    const items = ids.map((id) => ({ id, ratingCount: 0, uploadedAt: new Date(id.charCodeAt(0)).toISOString() }));
+    return { items, nextCursor };
 }
 
 function getIds(list) {
@@ -19,7 +21,15 @@ function getIds(list) {
 const list = appendPage(createPhotoList(createPage(['d', 'c'], 'after-c')), 'after-c', createPage(['b'], 'after-b'));
 
 test('a held page leaves the displayed photos in their positions', () => {
-    expect(getIds(holdNewestPage(list, createPage(['e', 'd'])))).toEqual(['d', 'c', 'b']);
+    expect(getIds(holdNewestPage(list, createPage(['e', 'd'], 'after-d')))).toEqual(['d', 'c', 'b']);
+});
+
+test('a held page drops a displayed photo that is missing from its range', () => {
+    expect(getIds(holdNewestPage(list, createPage(['e', 'c'], 'after-c')))).toEqual(['c', 'b']);
+});
+
+test('a held page without a next page drops every displayed photo that it lacks', () => {
+    expect(getIds(holdNewestPage(list, createPage(['d'])))).toEqual(['d']);
 });
 
 test('a held page updates the displayed photos that it contains', () => {

@@ -22,12 +22,20 @@ export function getNextCursor(list: PhotoList): string | null {
     return list.pages.at(-1)?.nextCursor ?? null;
 }
 
-/** Updates the displayed photos from `newestPage` without changing their positions. */
+/** Whether `photo` would be on `newestPage` if it still existed. */
+function isWithinPage(photo: Photo, { items, nextCursor }: PhotoPage): boolean {
+    const oldestPhoto = items.at(-1);
+    return !nextCursor || !oldestPhoto || Date.parse(photo.uploadedAt) > Date.parse(oldestPhoto.uploadedAt);
+}
+
+/** Updates the displayed photos from `newestPage`, and drops those whose removal was missed. Adds none. */
 export function holdNewestPage(list: PhotoList, newestPage: PhotoPage): PhotoList {
     const photosById = new Map(newestPage.items.map((photo) => [photo.id, photo]));
     const pages = list.pages.map((page) => ({
         ...page,
-        items: page.items.map((photo) => photosById.get(photo.id) ?? photo),
+        items: page.items
+            .filter((photo) => photosById.has(photo.id) || !isWithinPage(photo, newestPage))
+            .map((photo) => photosById.get(photo.id) ?? photo),
     }));
     return { ...list, pages, pendingPage: newestPage };
 }

@@ -2,12 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
     createGalleryFixture,
-    openEvent,
+    createGuestPhone,
     openViewer,
+    pressButton,
     pressStars,
-    selectGalleryTab,
-} from '../../../dev/testing/gallery';
-import { pressButton } from '../../../dev/testing/userActions';
+    selectTab,
+} from '../../../dev/testing';
 
 const RATING_REQUEST = /^PUT \/photos\/.*\/rating$/;
 
@@ -79,7 +79,7 @@ test('the stars are disabled offline, with the reason', async () => {
 });
 
 test('the own photo shows its rating count in place of the stars', async () => {
-    const fixture = createGalleryFixture(0);
+    const fixture = createGuestPhone();
     fixture.server.addPhoto({ task: fixture.event.tasks[0], author: fixture.user, stars: [5, 3] });
 
     await openViewer(fixture, 'Your photo');
@@ -89,7 +89,7 @@ test('the own photo shows its rating count in place of the stars', async () => {
 });
 
 test('the rating count of the own photo follows live updates', async () => {
-    const fixture = createGalleryFixture(0);
+    const fixture = createGuestPhone();
     const photo = fixture.server.addPhoto({ task: fixture.event.tasks[0], author: fixture.user });
     await openViewer(fixture, 'Your photo');
 
@@ -99,11 +99,11 @@ test('the rating count of the own photo follows live updates', async () => {
 });
 
 test('after the end the average shows in place of the stars', async () => {
-    const fixture = createGalleryFixture(0, { status: 'ended' });
+    const fixture = createGuestPhone({ status: 'ended' });
     fixture.server.addPhoto({ task: fixture.event.tasks[0], stars: [5, 4] });
-    await openEvent(fixture);
+    await fixture.openEvent();
     await pressButton('Skip');
-    await selectGalleryTab();
+    await selectTab('Gallery');
 
     fireEvent.press(await screen.findByLabelText('Photo by Marie, Winner'));
 

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { InMemoryServer } from '../../../dev/testing';
-import { setUpFakeTime } from '../../../dev/testing/fakeTime';
-import { advanceAppTime, createGuestPhone, takePhoto } from '../../../dev/testing/tasks';
-import { pressButton } from '../../../dev/testing/userActions';
+import { advanceAppTime, createGuestPhone, InMemoryServer, pressButton, takePhoto } from '../../../dev/testing';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/duration';
 import { TaskStateChip } from './TaskStateChip';
-
-setUpFakeTime();
 
 test('rows show an open, an upcoming and a closed task', async () => {
     const now = Date.now();

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import type { Task } from '../../api/types';
 import { useShowToast } from '../../components/molecules/Toast';
 import { useTranslation } from '../../i18n/useTranslation';
+import { isDiskFull } from '../../services/isDiskFull';
 import { useServices } from '../../services/ServicesContext';
 import { PermissionSheet } from '../camera/PermissionSheet';
 import { pickPhoto } from '../uploads/photoPicker';
-import { isDiskFull } from '../uploads/resizeEntryFile';
 import { getUploadTarget, useSubmitPhoto } from '../uploads/useSubmitPhoto';
 
 export interface ChoosePhoto {

@@ -1,12 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { setUpFakeTime } from '../../../dev/testing/fakeTime';
-import { advanceAppTime, createGuestPhone, takePhoto } from '../../../dev/testing/tasks';
-import { pressButton } from '../../../dev/testing/userActions';
-import { UPLOAD_REQUEST } from '../../../dev/testing/UploadQueueHarness';
+import { advanceAppTime, createGuestPhone, pressButton, takePhoto, UPLOAD_REQUEST } from '../../../dev/testing';
 import { MINUTE_MS } from '../../utils/duration';
-
-setUpFakeTime();
 
 async function openSheetWithRefusedPhoto() {
     const phone = createGuestPhone();

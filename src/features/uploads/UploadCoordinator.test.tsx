@@ -1,9 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp } from '../../../dev/testing';
-import { createGuestPhone, takePhoto } from '../../../dev/testing/tasks';
-import { pressButton } from '../../../dev/testing/userActions';
-import { UPLOAD_REQUEST } from '../../../dev/testing/UploadQueueHarness';
+import { createGuestPhone, pressButton, renderApp, takePhoto, UPLOAD_REQUEST } from '../../../dev/testing';
 
 async function endSessionDuringUpload() {
     const phone = createGuestPhone();

@@ -1,8 +1,5 @@
-import { advanceTime, setUpFakeTime } from '../../../dev/testing/fakeTime';
-import { UPLOAD_REQUEST, UploadQueueHarness } from '../../../dev/testing/UploadQueueHarness';
+import { advanceTime, UPLOAD_REQUEST, UploadQueueHarness } from '../../../dev/testing';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/duration';
-
-setUpFakeTime();
 
 /** Queues a photo offline for a task that closes a minute later on the server's clock. */
 async function createPhoneWithLastMinutePhoto(serverClockOffsetMs = 0) {

@@ -1,9 +1,6 @@
-import { advanceTime, setUpFakeTime } from '../../../dev/testing/fakeTime';
-import { UploadQueueHarness } from '../../../dev/testing/UploadQueueHarness';
+import { advanceTime, UploadQueueHarness } from '../../../dev/testing';
 import { MAX_UPLOAD_BYTE_COUNT } from './resizeEntryFile';
 import { UPLOAD_QUEUE_STORAGE_KEY } from './uploadStore';
-
-setUpFakeTime();
 
 function readStoredEntries({ services }: UploadQueueHarness) {
     return JSON.parse(services.keyValueStorage.get(UPLOAD_QUEUE_STORAGE_KEY) ?? '[]');
@@ -145,4 +142,28 @@ test('a replacement that cannot be stored leaves the queued photo', async () => 
     await expect(phone.capturePhoto()).rejects.toThrow('ENOSPC');
 
     expect(phone.entries).toEqual(entries);
+});
+
+test('a photo discarded on a full disk does not return at the next launch', async () => {
+    const phone = new UploadQueueHarness();
+    await phone.setConnected(false);
+    await phone.capturePhoto();
+    phone.services.disk.isFull = true;
+
+    phone.queue.discardUpload(phone.entries[0].id);
+    await phone.restartApp();
+
+    expect(phone.entries).toEqual([]);
+});
+
+test('the deletion of the user spares a photo that was taken after its confirmation', async () => {
+    const phone = new UploadQueueHarness();
+    await phone.setConnected(false);
+    await phone.capturePhoto(0);
+    phone.queue.prepareUserDeletion();
+    await phone.capturePhoto(1);
+
+    phone.queue.completeUserDeletion();
+
+    expect(phone.entries.map(({ taskId }) => taskId)).toEqual([phone.getTask(1).id]);
 });

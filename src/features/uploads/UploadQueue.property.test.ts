@@ -1,12 +1,8 @@
 import * as fc from 'fast-check';
 
-import { setAppState } from '../../../dev/testing/deviceActions';
-import { advanceTime, setUpFakeTime } from '../../../dev/testing/fakeTime';
-import { UPLOAD_REQUEST, UploadQueueHarness } from '../../../dev/testing/UploadQueueHarness';
+import { advanceTime, setAppState, UPLOAD_REQUEST, UploadQueueHarness } from '../../../dev/testing';
 import { MINUTE_MS, SECOND_MS } from '../../utils/duration';
 import { getUploadTarget } from './useSubmitPhoto';
-
-setUpFakeTime();
 
 const SEED = 20270717;
 const RUN_COUNT = 150;

@@ -1,10 +1,6 @@
-import { setAppState } from '../../../dev/testing/deviceActions';
-import { advanceTime, setUpFakeTime } from '../../../dev/testing/fakeTime';
-import { UPLOAD_REQUEST, UploadQueueHarness } from '../../../dev/testing/UploadQueueHarness';
+import { advanceTime, setAppState, UPLOAD_REQUEST, UploadQueueHarness } from '../../../dev/testing';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/duration';
 import { REPLY_TIMEOUT_MS, STALL_TIMEOUT_MS } from './stallTimer';
-
-setUpFakeTime();
 
 function createRefusedPhone(status: 409 | 413 | 429 | 500 | 503) {
     const phone = new UploadQueueHarness();

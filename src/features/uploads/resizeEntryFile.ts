@@ -1,21 +1,14 @@
-import type { AppServices, PhotoFiles } from '../../services/ports';
+import { isDiskFull } from '../../services/isDiskFull';
+import type { AppServices } from '../../services/ports';
 import type { UploadEntry } from './uploadEntry';
 
 export const RESIZE_OPTIONS = { maxLongEdge: 2560, quality: 0.85 };
 export const MAX_UPLOAD_BYTE_COUNT = 8 * 1024 * 1024;
 
-/** Both systems refuse writes well before the last byte is used. */
-const MIN_AVAILABLE_BYTE_COUNT = 100 * 1024 * 1024;
-
 export type ResizeResult =
     | { type: 'resized'; fileName: string }
     | { type: 'tooLarge' }
     | { type: 'failed'; errorCode: 'disk_full' | 'unreadable_file' };
-
-/** The native file errors have no common code for a full disk, so a failed write is explained by the free space. */
-export function isDiskFull(photoFiles: PhotoFiles): boolean {
-    return photoFiles.getAvailableByteCount() < MIN_AVAILABLE_BYTE_COUNT;
-}
 
 /** Writes the JPEG that is sent beside the entry's file, which it leaves untouched. */
 export async function resizeEntryFile(

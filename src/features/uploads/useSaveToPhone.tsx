@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 
 import { Notice } from '../../components/molecules/Notice';
 import { useTranslation } from '../../i18n/useTranslation';
+import { isDiskFull } from '../../services/isDiskFull';
 import { useServices } from '../../services/ServicesContext';
 import { PermissionSheet } from '../camera/PermissionSheet';
-import { isDiskFull } from './resizeEntryFile';
 
 export interface SaveToPhone {
     savePhoto(): void;

@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 import { useConnection } from '../../api/ConnectionProvider';
 import type { Task } from '../../api/types';
 import { useTranslation } from '../../i18n/useTranslation';
+import { isDiskFull } from '../../services/isDiskFull';
 import { useServices } from '../../services/ServicesContext';
-import { isDiskFull } from './resizeEntryFile';
 import type { UploadTarget } from './uploadEntry';
 import { useUploadQueue } from './UploadQueueProvider';
 

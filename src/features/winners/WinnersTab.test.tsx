@@ -1,16 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { InMemoryServer, renderApp } from '../../../dev/testing';
-import { setUpFakeTime } from '../../../dev/testing/fakeTime';
-import { advanceAppTime } from '../../../dev/testing/tasks';
-import { pressButton } from '../../../dev/testing/userActions';
+import { advanceAppTime, createGuestPhone, pressButton, pressText, selectTab } from '../../../dev/testing';
 import { HOUR_MS } from '../../utils/duration';
 import { TEASER_DURATION_MS } from './RevealSequence';
 
 function createEvent(options = { status: 'ended' }) {
-    const server = new InMemoryServer();
-    const user = server.createUser();
-    const event = server.createEvent({ guests: [user], ...options });
+    const phone = createGuestPhone(options);
+    const { server, user, event } = phone;
 
     function addPhoto(taskIndex, nickname, stars) {
         return server.addPhoto({
@@ -20,29 +16,21 @@ function createEvent(options = { status: 'ended' }) {
         });
     }
 
-    async function openEvent() {
-        const app = await renderApp({ server, token: user.token });
-        fireEvent.press(await screen.findByText(event.name));
-        return app;
-    }
-
-    return { server, user, event, addPhoto, openEvent };
+    return { ...phone, addPhoto };
 }
-
-setUpFakeTime();
 
 describe('before the end', () => {
     test('says when winners are revealed', async () => {
         await createEvent({ status: 'live' }).openEvent();
 
-        fireEvent.press(await screen.findByRole('tab', { name: 'Winners' }));
+        await selectTab('Winners');
 
         expect(await screen.findByText('Winners are revealed when the event ends')).toBeOnTheScreen();
     });
 
     test('explains the rule for a single rating', async () => {
         await createEvent({ status: 'live' }).openEvent();
-        fireEvent.press(await screen.findByRole('tab', { name: 'Winners' }));
+        await selectTab('Winners');
 
         await pressButton('How winners are picked');
 
@@ -54,7 +42,7 @@ describe('before the end', () => {
         addPhoto(0, 'Marie', [5]);
         const { services } = await openEvent();
         services.liveUpdates.isSocketDown = true;
-        fireEvent.press(await screen.findByRole('tab', { name: 'Winners' }));
+        await selectTab('Winners');
         await screen.findByRole('timer');
 
         await advanceAppTime(10_000);
@@ -106,7 +94,7 @@ describe('the reveal', () => {
         await pressButton('Skip');
         await restart();
 
-        fireEvent.press(await screen.findByText(event.name));
+        await pressText(event.name);
 
         await screen.findByText('The results are in');
         expect(screen.queryByRole('button', { name: 'Skip' })).not.toBeOnTheScreen();
@@ -212,7 +200,7 @@ describe('the results', () => {
         act(() => services.networkStatus.setConnected(false));
         await restart();
 
-        fireEvent.press(await screen.findByText(event.name));
+        await pressText(event.name);
 
         expect(await screen.findByLabelText(/Marie wins/)).toBeOnTheScreen();
     });
