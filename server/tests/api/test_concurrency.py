@@ -11,10 +11,11 @@ from sqlalchemy import text
 
 from knipsfest.jobs.lifecycle import finalize_due_events
 from knipsfest.jobs.scheduler import run_job
+from knipsfest.memberships import service as membership_service
 from knipsfest.ratings import service as rating_service
 from knipsfest.ratings.models import Rating
-from tests.support.api import ENDS_AT, NOW, build_event_input, get_ids
-from tests.support.threads import run_concurrently, wait_until
+from tests.support.api import ENDS_AT, NOW, build_event_input, get_error, get_ids
+from tests.support.threads import run_concurrently, run_in_thread, wait_until
 
 
 @pytest.fixture(name="event")
@@ -47,6 +48,18 @@ def test_repeated_joins_create_one_membership(host, create_user, event):
     run_concurrently([partial(user.join_event, event)] * 8)
 
     assert host.get_event(event)["memberCount"] == 2
+
+
+def test_join_that_waits_for_the_lock_during_a_code_reset_is_refused(host, create_user, event, monkeypatch):
+    lock_event = membership_service.lock_event
+
+    def reset_code_and_lock_event(*arguments):
+        run_in_thread(partial(host.post, f"/events/{event['id']}/join-code"))
+        lock_event(*arguments)
+
+    monkeypatch.setattr(membership_service, "lock_event", reset_code_and_lock_event)
+
+    assert get_error(create_user("Anna").send_join(event["joinCode"])) == (404, "event_not_found")
 
 
 def test_repeated_creations_with_one_id_create_one_event(host):

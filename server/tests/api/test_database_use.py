@@ -175,6 +175,18 @@ def test_service_recovers_after_postgresql_drops_every_connection(host, database
     assert statuses == [503, 503, 200]
 
 
+def test_failed_statement_is_logged_without_its_parameters(client, database, caplog):
+    with database.engine.begin() as connection:
+        connection.execute(text("ALTER TABLE users RENAME TO renamed_users"))
+    try:
+        client.post("/sessions", json={"nickname": "Annabel"})
+    finally:
+        with database.engine.begin() as connection:
+            connection.execute(text("ALTER TABLE renamed_users RENAME TO users"))
+
+    assert ("INSERT INTO users" in caplog.text, "Annabel" in caplog.text) == (True, False)
+
+
 def test_unreachable_database_returns_503_while_health_answers(settings, services):
     with socket.socket() as closed_port:
         closed_port.bind(("127.0.0.1", 0))

@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.api import ENDS_AT, get_error, get_ids, require_json
+from knipsfest.moderation.models import Block
+from tests.support.api import ENDS_AT, PURGE_AT, get_error, get_ids, require_json
 
 
 def list_reports(host, event):
@@ -63,6 +64,14 @@ def test_kept_photo_leaves_the_list_and_stays_hidden_from_its_reporter(host, gue
     assert (list_reports(host, event), guest.list_photos(event)) == ([], [])
 
 
+def test_reported_photos_expire_before_the_purge_job_runs(host, guest, event, photo, clock):
+    guest.report_photo(photo)
+
+    clock.set_time(PURGE_AT)
+
+    assert list_reports(host, event) == []
+
+
 def test_removed_photo_leaves_the_list(host, guest, event, photo):
     guest.report_photo(photo)
 
@@ -87,6 +96,14 @@ def test_block_outlasts_a_rejoin_of_the_blocked_member(guest, author, event, tas
     author.upload_photo(task)
 
     assert guest.list_photos(event) == []
+
+
+def test_deleting_a_user_deletes_their_blocks(guest, author, event, count_rows):
+    guest.block_member(event, author)
+
+    guest.delete("/me")
+
+    assert count_rows(Block) == 0
 
 
 def test_unblocking_shows_the_photos_again(guest, author, event, photo):

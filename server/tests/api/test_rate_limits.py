@@ -1,3 +1,5 @@
+import logging
+
 import pytest
 from limits import parse
 
@@ -35,6 +37,16 @@ def test_sessions_are_limited_per_address(client):
     assert [get_error(response) for response in responses] == [(201, None), (201, None), (429, "rate_limited")]
 
 
+@override_settings(sessions_per_address="1 per hour")
+def test_address_of_a_limited_caller_is_not_logged(client, caplog):
+    caplog.set_level(logging.INFO)
+    create_session(client)
+
+    response = create_session(client)
+
+    assert (response.status_code, "127.0.0.1" in caplog.text) == (429, False)
+
+
 @override_settings(failed_joins_per_user="2 per hour")
 def test_failed_joins_block_that_user_only(create_user, event):
     user, other_user = create_user("Anna"), create_user("Ben")
@@ -59,6 +71,11 @@ def test_writes_are_limited_per_user_across_routes(host, guest, photo):
 @override_settings(uploads_per_user="1 per hour")
 def test_uploads_have_a_limit_of_their_own(author, task, photo):
     assert get_error(author.send_upload(task)) == (429, "rate_limited")
+
+
+@override_settings(archives_per_user="1 per hour")
+def test_archives_are_limited_although_they_are_reads(host, event):
+    assert [host.get(f"/events/{event['id']}/archive").status_code for _ in range(2)] == [200, 429]
 
 
 @override_settings(writes_per_user="2 per hour")
