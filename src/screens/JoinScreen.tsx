@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../api/ConnectionProvider';
 import { IconTile } from '../components/atoms/IconTile';
@@ -18,14 +18,12 @@ import { useJoinForm } from '../features/invitations/useJoinForm';
 import { useTranslation } from '../i18n/useTranslation';
 import type { RouteProps } from '../navigation/types';
 import { colors, spacing } from '../theme';
+import { useIsShortScreen } from '../theme/useIsShortScreen';
 import { useKeyboardScroll } from '../utils/useKeyboardScroll';
-
-/** On a shorter screen the icon would push "Scan QR" out of view. */
-const MIN_HEIGHT_FOR_ICON = 700;
 
 export function JoinScreen({ navigation, route }: RouteProps<'Join'>) {
     const { t } = useTranslation();
-    const { height } = useWindowDimensions();
+    const isShortScreen = useIsShortScreen();
     const isOnline = useIsOnline();
     const { scrollViewProps, onFieldLayout } = useKeyboardScroll();
     const form = useJoinForm(route.params);
@@ -40,7 +38,7 @@ export function JoinScreen({ navigation, route }: RouteProps<'Join'>) {
             <ScreenHeader title={t('join.title')} />
             <ScreenBody {...scrollViewProps} hasFooter contentContainerStyle={styles.body}>
                 <View style={styles.introduction}>
-                    {height >= MIN_HEIGHT_FOR_ICON && (
+                    {!isShortScreen && (
                         <View style={styles.icon}>
                             <IconTile icon={Ticket} color={colors.primary} size={88} />
                         </View>

@@ -1,11 +1,12 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Event } from '../api/types';
 import { FadeInView } from '../components/atoms/FadeInView';
 import { Text } from '../components/atoms/Text';
 import { Button } from '../components/molecules/Button';
+import { IconButton } from '../components/molecules/IconButton';
 import { Screen } from '../components/molecules/Screen';
 import { ScreenBody } from '../components/molecules/ScreenBody';
 import { ScreenFooter } from '../components/molecules/ScreenFooter';
@@ -19,9 +20,7 @@ import { useInvitationActions } from '../features/invitations/useInvitationActio
 import { useTranslation } from '../i18n/useTranslation';
 import type { RouteProps } from '../navigation/types';
 import { colors, spacing } from '../theme';
-
-/** On a shorter screen a second fixed button would cover the code. */
-const MIN_HEIGHT_FOR_TWO_BUTTONS = 660;
+import { useIsShortScreen } from '../theme/useIsShortScreen';
 
 export function ShareEventScreen({ route }: RouteProps<'ShareEvent'>) {
     return (
@@ -33,29 +32,24 @@ export function ShareEventScreen({ route }: RouteProps<'ShareEvent'>) {
 
 function ShareEventContent({ event }: { event: Event }) {
     const { t } = useTranslation();
-    const { height } = useWindowDimensions();
+    // On a short screen a second button in the footer would cover the code.
+    const isShortScreen = useIsShortScreen();
     const status = useEventStatus(event);
     const { copyCode, shareInvitation, printCards, isPrinting } = useInvitationActions(event);
     const isHost = event.role === 'host';
-    const hasTallFooter = height >= MIN_HEIGHT_FOR_TWO_BUTTONS;
-    const printButton = (
-        <Button
-            variant='secondary'
-            icon={Printer}
-            label={t('invitations.printCards')}
-            loading={isPrinting}
-            onPress={printCards}
-        />
-    );
+    const printProps = { icon: Printer, label: t('invitations.printCards'), loading: isPrinting, onPress: printCards };
 
     return (
         <Screen>
-            <ScreenHeader leading='close' title={isHost ? t('invitations.hostTitle') : t('invitations.guestTitle')} />
+            <ScreenHeader
+                leading='close'
+                title={isHost ? t('invitations.hostTitle') : t('invitations.guestTitle')}
+                trailing={isShortScreen && <IconButton color={colors.secondary} {...printProps} />}
+            />
             <ScreenBody hasFooter>
                 <FadeInView>
                     <InvitationTicket event={event} onCopyCode={copyCode} />
                 </FadeInView>
-                {!hasTallFooter && printButton}
                 {status === 'upcoming' && (
                     <Text variant='caption' color={colors.secondaryText} align='center' style={styles.advice}>
                         {t('invitations.advice')}
@@ -65,7 +59,7 @@ function ShareEventContent({ event }: { event: Event }) {
             </ScreenBody>
             <ScreenFooter>
                 <Button icon={Share} label={t('invitations.share')} onPress={shareInvitation} />
-                {hasTallFooter && printButton}
+                {!isShortScreen && <Button variant='secondary' {...printProps} />}
             </ScreenFooter>
         </Screen>
     );

@@ -1,6 +1,6 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '../../components/atoms/IconTile';
 import { SpringPressable } from '../../components/atoms/SpringPressable';
@@ -27,9 +27,14 @@ export function UnavailableEventRows() {
                 style={styles.link}
             >
                 <IconTile icon={LockKeyhole} color={colors.secondaryText} variant='tinted' size={44} />
-                <Text variant='heading' color={colors.secondaryText} numberOfLines={2} style={styles.name}>
-                    {name}
-                </Text>
+                <View style={styles.texts}>
+                    <Text variant='heading' color={colors.secondaryText} numberOfLines={2}>
+                        {name}
+                    </Text>
+                    <Text variant='caption' color={colors.secondaryText}>
+                        {t('access.unavailable')}
+                    </Text>
+                </View>
             </SpringPressable>
             <IconButton
                 icon={X}
@@ -45,5 +50,5 @@ export function UnavailableEventRows() {
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md + 2, paddingRight: spacing.xs },
     link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    name: { flex: 1 },
+    texts: { flex: 1 },
 });

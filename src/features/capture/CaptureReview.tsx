@@ -1,6 +1,4 @@
 import { Image } from 'expo-image';
-import Check from 'lucide-react-native/icons/check';
-import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +8,7 @@ import { Notice } from '../../components/molecules/Notice';
 import { useTranslation } from '../../i18n/useTranslation';
 import { spacing } from '../../theme';
 import { useTaskState } from '../tasks/taskState';
-import { useSaveToPhone } from '../uploads/useSaveToPhone';
+import { SaveToPhoneButton } from '../uploads/SaveToPhoneButton';
 import { getUploadTarget, useSubmitPhoto } from '../uploads/useSubmitPhoto';
 import { CaptureLayout } from './CaptureLayout';
 
@@ -21,12 +19,13 @@ export interface CaptureReviewProps {
     onQueued(): void;
 }
 
+const BACKDROP_BLUR_RADIUS = 40;
+
 /** Shows a capture before it is sent. One that cannot be queued stays here, where it can be saved. */
 export function CaptureReview({ task, uri, onRetake, onQueued }: CaptureReviewProps) {
     const { t } = useTranslation();
     const isClosed = useTaskState(task) === 'closed';
     const submitPhoto = useSubmitPhoto();
-    const { savePhoto, isSaving, isSaved, feedback } = useSaveToPhone(uri);
     const [isSubmitting, setIsSubmitting] = useState(false);
     const [submitError, setSubmitError] = useState<string | null>(null);
     const errorMessage = isClosed && !isSubmitting ? t('errors.task_closed') : submitError;
@@ -43,14 +42,24 @@ export function CaptureReview({ task, uri, onRetake, onQueued }: CaptureReviewPr
     }
 
     const picture = (
-        <Image
-            source={{ uri }}
-            contentFit='contain'
-            cachePolicy='none'
-            accessible
-            accessibilityLabel={t('tasks.camera.review')}
-            style={StyleSheet.absoluteFill}
-        />
+        <>
+            <View aria-hidden style={styles.backdrop}>
+                <Image
+                    source={{ uri }}
+                    blurRadius={BACKDROP_BLUR_RADIUS}
+                    cachePolicy='none'
+                    style={StyleSheet.absoluteFill}
+                />
+            </View>
+            <Image
+                source={{ uri }}
+                contentFit='contain'
+                cachePolicy='none'
+                accessible
+                accessibilityLabel={t('tasks.camera.review')}
+                style={StyleSheet.absoluteFill}
+            />
+        </>
     );
 
     return (
@@ -58,16 +67,7 @@ export function CaptureReview({ task, uri, onRetake, onQueued }: CaptureReviewPr
             {errorMessage !== null && (
                 <>
                     <Notice tone='error' message={errorMessage} />
-                    <Button
-                        variant='secondary'
-                        size='small'
-                        icon={isSaved ? Check : Download}
-                        label={t(isSaved ? 'uploads.saved' : 'uploads.saveToPhone')}
-                        loading={isSaving}
-                        disabled={isSaved}
-                        onPress={savePhoto}
-                    />
-                    {feedback}
+                    <SaveToPhoneButton uri={uri} size='small' />
                 </>
             )}
             {!isClosed && (
@@ -92,6 +92,8 @@ export function CaptureReview({ task, uri, onRetake, onQueued }: CaptureReviewPr
 }
 
 const styles = StyleSheet.create({
+    // Fills the frame around a landscape photo.
+    backdrop: { position: 'absolute', inset: 0, opacity: 0.45 },
     actions: { flexDirection: 'row', gap: spacing.md },
     action: { flex: 1 },
 });

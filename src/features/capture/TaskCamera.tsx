@@ -41,6 +41,7 @@ export function TaskCamera({ task }: TaskCameraProps) {
             <ScreenHeader
                 leading='close'
                 title={task.title}
+                titleLineCount={2}
                 onLeadingPress={capturedUri === null ? undefined : () => setDiscardStep('asking')}
             />
             <View style={styles.state}>
@@ -76,5 +77,5 @@ export function TaskCamera({ task }: TaskCameraProps) {
 
 const styles = StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.black },
-    state: { alignItems: 'center', marginTop: -spacing.md, marginBottom: spacing.md, pointerEvents: 'none' },
+    state: { alignItems: 'center', marginBottom: spacing.md, pointerEvents: 'none' },
 });

@@ -16,6 +16,7 @@ import { StateMessage } from '../../components/molecules/StateMessage';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useServices } from '../../services/ServicesContext';
 import { colors, radii, spacing } from '../../theme';
+import { useIsShortScreen } from '../../theme/useIsShortScreen';
 import { PermissionSheet } from '../camera/PermissionSheet';
 import { PhotoImage } from '../photos/PhotoImage';
 import { ArchiveProgress } from './ArchiveProgress';
@@ -34,6 +35,7 @@ export interface DownloadFlowProps {
 export function DownloadFlow({ event, onDone }: DownloadFlowProps) {
     const { t, formatLongDate } = useTranslation();
     const { photoLibrary, systemSettings } = useServices();
+    const isShortScreen = useIsShortScreen();
     const isOnline = useIsOnline();
     const getFailureMessage = useFailureMessage();
     const librarySave = useLibrarySave(event);
@@ -81,12 +83,14 @@ export function DownloadFlow({ event, onDone }: DownloadFlowProps) {
         <>
             <ScreenBody hasFooter>
                 <View style={styles.introduction}>
-                    {event.coverPhoto && (
+                    {event.coverPhoto && !isShortScreen && (
                         <PhotoImage photo={event.coverPhoto} variant='thumbnail' style={styles.cover} />
                     )}
-                    <Text role='heading' variant='title' align='center'>
-                        {t('downloads.heading')}
-                    </Text>
+                    {!isShortScreen && (
+                        <Text role='heading' variant='title' align='center'>
+                            {t('downloads.heading')}
+                        </Text>
+                    )}
                     <Text color={colors.secondaryText} align='center'>
                         {t('downloads.deletionDate', { date: formatLongDate(event.purgeAt) })}
                     </Text>

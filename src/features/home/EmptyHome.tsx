@@ -9,6 +9,7 @@ import { Text } from '../../components/atoms/Text';
 import { Card } from '../../components/molecules/Card';
 import { useTranslation } from '../../i18n/useTranslation';
 import { colors, spacing } from '../../theme';
+import { useIsShortScreen } from '../../theme/useIsShortScreen';
 import { PartyIllustration } from '../session/PartyIllustration';
 
 const STEPS = [
@@ -17,15 +18,14 @@ const STEPS = [
     { name: 'win', icon: Trophy, color: colors.gold },
 ] as const;
 
-const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
-
 export function EmptyHome() {
     const { t } = useTranslation();
     const { height } = useWindowDimensions();
+    const isShortScreen = useIsShortScreen();
 
     return (
         <FadeInView style={styles.empty}>
-            {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <PartyIllustration pictureSize={height * 0.12} />}
+            {!isShortScreen && <PartyIllustration pictureSize={height * 0.12} />}
             <Text role='heading' variant='title' align='center'>
                 {t('home.emptyTitle')}
             </Text>

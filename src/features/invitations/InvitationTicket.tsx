@@ -10,6 +10,7 @@ import { Card } from '../../components/molecules/Card';
 import { IconButton } from '../../components/molecules/IconButton';
 import { useTranslation } from '../../i18n/useTranslation';
 import { colors, fontFamilies, radii, spacing } from '../../theme';
+import { useIsShortScreen } from '../../theme/useIsShortScreen';
 import { getAppLink, QUIET_ZONE_MODULE_COUNT } from './joinCode';
 
 export interface InvitationTicketProps {
@@ -23,6 +24,7 @@ const QR_MODULE_COUNT = 29;
 export function InvitationTicket({ event, onCopyCode }: InvitationTicketProps) {
     const { t, formatRange } = useTranslation();
     const { width, height } = useWindowDimensions();
+    const isShortScreen = useIsShortScreen();
     // A whole number of points keeps the modules' edges sharp.
     const moduleSize = Math.round(
         Math.min(width * 0.6, height * 0.27) / (QR_MODULE_COUNT + 2 * QUIET_ZONE_MODULE_COUNT),
@@ -31,7 +33,7 @@ export function InvitationTicket({ event, onCopyCode }: InvitationTicketProps) {
     return (
         <Card accent={colors.primary} style={styles.ticket}>
             <View style={styles.titles}>
-                <Text role='heading' variant='title' align='center' numberOfLines={3}>
+                <Text role='heading' variant={isShortScreen ? 'heading' : 'title'} align='center' numberOfLines={3}>
                     {event.name}
                 </Text>
                 <Text variant='caption' color={colors.secondaryText} align='center'>

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOnline } from '../../api/ConnectionProvider';
 import type { Event, Photo } from '../../api/types';
 import { useAppNavigation } from '../../navigation/types';
 import { spacing } from '../../theme';
@@ -24,6 +25,8 @@ export interface PhotoGridProps {
     isActive?: boolean;
     header?: ReactElement;
     emptyState: ReactElement;
+    /** Replaces the full-screen message that stands in for photos which were never loaded. */
+    offlineState?: ReactElement;
     /** Set when a `ScreenFooter` follows, which then clears the home bar. */
     hasFooter?: boolean;
 }
@@ -34,10 +37,19 @@ const TOP_TOLERANCE = 40;
 const DRAW_DISTANCE = 130;
 const SKELETON_ROW_COUNT = 6;
 
-export function PhotoGrid({ event, source, isActive = true, header, emptyState, hasFooter = false }: PhotoGridProps) {
+export function PhotoGrid({
+    event,
+    source,
+    isActive = true,
+    header,
+    emptyState,
+    offlineState,
+    hasFooter = false,
+}: PhotoGridProps) {
     const { id: eventId, tasks } = event;
     const navigation = useAppNavigation();
     const insets = useSafeAreaInsets();
+    const isOnline = useIsOnline();
     const isInFront = useIsFocused() && isActive;
     const listRef = useRef<FlashListRef<Photo>>(null);
     const [isAtTop, setIsAtTop] = useState(true);
@@ -73,7 +85,12 @@ export function PhotoGrid({ event, source, isActive = true, header, emptyState, 
         setIsAtTop(true);
     }
 
-    const fallback = <QueryFallback query={list} skeleton={<PhotoGridSkeleton rowCount={SKELETON_ROW_COUNT} />} />;
+    const fallback =
+        !isOnline && offlineState ? (
+            offlineState
+        ) : (
+            <QueryFallback query={list} skeleton={<PhotoGridSkeleton rowCount={SKELETON_ROW_COUNT} />} />
+        );
 
     return (
         <View style={styles.grid}>

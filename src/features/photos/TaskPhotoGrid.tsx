@@ -1,4 +1,6 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Images from 'lucide-react-native/icons/images';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -46,21 +48,26 @@ export function TaskPhotoGrid({ event, task, header, hasFooter }: TaskPhotoGridP
                     </SectionLabel>
                 </View>
             }
-            emptyState={
-                <View style={styles.emptyState}>
-                    <Images size={28} color={colors.mutedText} />
-                    <Text color={colors.secondaryText} align='center'>
-                        {t(EMPTY_MESSAGE_KEYS[state])}
-                    </Text>
-                </View>
-            }
+            emptyState={<GridMessage icon={Images} message={t(EMPTY_MESSAGE_KEYS[state])} />}
+            offlineState={<GridMessage icon={WifiOff} message={t('common.offlineDescription')} />}
         />
+    );
+}
+
+function GridMessage({ icon: Icon, message }: { icon: LucideIcon; message: string }) {
+    return (
+        <View style={styles.message}>
+            <Icon size={28} color={colors.mutedText} />
+            <Text color={colors.secondaryText} align='center'>
+                {message}
+            </Text>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
     label: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter, paddingBottom: spacing.md },
-    emptyState: {
+    message: {
         alignItems: 'center',
         gap: spacing.sm,
         marginHorizontal: spacing.gutter,

@@ -81,9 +81,6 @@ function FinalRating({ event, photo }: RatingPanelProps) {
 
     return (
         <PanelLayout hint={hint}>
-            {isWinningPhoto(event.tasks, photo) && (
-                <Chip variant='solid' color={colors.gold} icon={Crown} label={t('photos.winner')} />
-            )}
             {avgRating !== null && (
                 <View
                     accessible
@@ -97,9 +94,14 @@ function FinalRating({ event, photo }: RatingPanelProps) {
                     </Text>
                 </View>
             )}
-            <Text variant={avgRating === null ? 'heading' : 'body'} color={colors.secondaryText}>
-                {ratingCount === 0 ? t('ratings.notRated') : t('common.ratingCount', { count: ratingCount })}
-            </Text>
+            <View style={styles.result}>
+                {isWinningPhoto(event.tasks, photo) && (
+                    <Chip variant='solid' color={colors.gold} icon={Crown} label={t('photos.winner')} />
+                )}
+                <Text variant={avgRating === null ? 'heading' : 'body'} color={colors.secondaryText}>
+                    {ratingCount === 0 ? t('ratings.notRated') : t('common.ratingCount', { count: ratingCount })}
+                </Text>
+            </View>
         </PanelLayout>
     );
 }
@@ -126,5 +128,6 @@ const styles = StyleSheet.create({
         columnGap: spacing.sm + 2,
         minHeight: STAR_TARGET_SIZE,
     },
+    result: { alignItems: 'flex-start', gap: spacing.xs / 2 },
     average: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
 });

@@ -8,14 +8,29 @@ import { spacing } from '../../theme';
 export interface PhotoCardActionProps {
     icon: LucideIcon;
     label: string;
+    /** For screen readers, where `label` is abbreviated. */
+    accessibilityLabel?: string;
     color: string;
+    disabled?: boolean;
     onPress(): void;
 }
 
 /** A button in the bar under the member's photo. */
-export function PhotoCardAction({ icon: Icon, label, color, onPress }: PhotoCardActionProps) {
+export function PhotoCardAction({
+    icon: Icon,
+    label,
+    accessibilityLabel = label,
+    color,
+    disabled,
+    onPress,
+}: PhotoCardActionProps) {
     return (
-        <SpringPressable aria-label={label} onPress={() => onPress()} style={styles.action}>
+        <SpringPressable
+            aria-label={accessibilityLabel}
+            disabled={disabled}
+            onPress={() => onPress()}
+            style={styles.action}
+        >
             <Icon size={19} color={color} />
             <Text variant='rowTitle' color={color} style={styles.label}>
                 {label}

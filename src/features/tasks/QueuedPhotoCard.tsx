@@ -1,18 +1,22 @@
+import Check from 'lucide-react-native/icons/check';
+import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Upload from 'lucide-react-native/icons/upload';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../api/ConnectionProvider';
 import { Text } from '../../components/atoms/Text';
 import { Card } from '../../components/molecules/Card';
-import { IconButton } from '../../components/molecules/IconButton';
 import { useTranslation } from '../../i18n/useTranslation';
+import { useServices } from '../../services/ServicesContext';
 import { colors, radii, spacing } from '../../theme';
-import { UploadActions } from '../uploads/UploadActions';
+import { DiscardUploadButton } from '../uploads/DiscardUploadButton';
 import { isUploadPending, type UploadEntry } from '../uploads/uploadEntry';
 import { UploadImage } from '../uploads/UploadImage';
 import { getUploadPhase, isProgressing, PHASE_APPEARANCES } from '../uploads/uploadPresentation';
+import { useUploadQueue } from '../uploads/UploadQueueProvider';
 import { UploadStatusText } from '../uploads/UploadStatusText';
+import { useSaveToPhone } from '../uploads/useSaveToPhone';
 import { OWN_PHOTO_ASPECT_RATIO } from './OwnPhotoCard';
 import { PhotoCardAction } from './PhotoCardAction';
 
@@ -28,60 +32,83 @@ export interface QueuedPhotoCardProps {
 /** The member's photo while it is still on the phone. */
 export function QueuedPhotoCard({ entry, isReplacement, isEditable, onReplace, onDiscard }: QueuedPhotoCardProps) {
     const { t } = useTranslation();
+    const { photoFiles } = useServices();
+    const queue = useUploadQueue();
     const phase = getUploadPhase(entry, useIsOnline());
     const accent = PHASE_APPEARANCES[phase].color;
+    const { savePhoto, isSaving, isSaved, feedback } = useSaveToPhone(photoFiles.getFileUri(entry.fileName));
 
     // As tall as `OwnPhotoCard`, so that nothing moves when the photo arrives.
     if (isProgressing(phase)) {
         return (
             <Card accent={accent} style={styles.card}>
                 <UploadImage entry={entry} style={[styles.image, { aspectRatio: OWN_PHOTO_ASPECT_RATIO }]} />
-                <View style={styles.progressBar}>
-                    <View style={styles.progress}>
+                <View style={styles.statusBar}>
+                    <View style={styles.status}>
                         <UploadStatusText entry={entry} />
                     </View>
-                    <IconButton
-                        icon={Trash2}
-                        iconSize={19}
-                        color={colors.secondaryText}
-                        label={t('uploads.discard')}
-                        onPress={onDiscard}
-                    />
+                    <DiscardUploadButton onPress={onDiscard} />
                 </View>
             </Card>
         );
     }
 
     return (
-        <Card accent={accent} style={styles.card}>
-            <UploadImage entry={entry} style={styles.image} />
-            <View style={styles.details}>
-                <UploadStatusText entry={entry} />
-                {isReplacement && isUploadPending(entry) && (
-                    <Text variant='caption' color={colors.secondaryText}>
-                        {t('tasks.replacesOwnPhoto')}
-                    </Text>
-                )}
-                <UploadActions key={entry.id} entry={entry} onDiscard={onDiscard} />
-            </View>
-            {isEditable && (
-                <View style={styles.actions}>
-                    <PhotoCardAction
-                        icon={RefreshCw}
-                        color={colors.secondary}
-                        label={t('tasks.replace')}
-                        onPress={onReplace}
-                    />
+        <>
+            <Card accent={accent} style={styles.card}>
+                <UploadImage entry={entry} style={styles.image} />
+                <View style={[styles.statusBar, styles.explainedStatusBar]}>
+                    <View style={styles.status}>
+                        <UploadStatusText entry={entry} />
+                        {isReplacement && isUploadPending(entry) && (
+                            <Text variant='caption' color={colors.secondaryText}>
+                                {t('tasks.replacesOwnPhoto')}
+                            </Text>
+                        )}
+                    </View>
+                    <DiscardUploadButton onPress={onDiscard} />
                 </View>
-            )}
-        </Card>
+                <View style={styles.actions}>
+                    {phase === 'failed' || phase === 'retrying' ? (
+                        <PhotoCardAction
+                            icon={Upload}
+                            color={colors.secondary}
+                            label={t('uploads.shortLabels.retry')}
+                            accessibilityLabel={t('common.retry')}
+                            onPress={() => queue.retryUpload(entry.id)}
+                        />
+                    ) : (
+                        <PhotoCardAction
+                            icon={isSaved ? Check : Download}
+                            color={isSaved ? colors.success : colors.secondary}
+                            label={t(isSaved ? 'uploads.shortLabels.saved' : 'common.save')}
+                            accessibilityLabel={t(isSaved ? 'uploads.saved' : 'uploads.saveToPhone')}
+                            disabled={isSaving || isSaved}
+                            onPress={savePhoto}
+                        />
+                    )}
+                    {isEditable && (
+                        <>
+                            <View style={styles.divider} />
+                            <PhotoCardAction
+                                icon={RefreshCw}
+                                color={colors.secondary}
+                                label={t('tasks.replace')}
+                                onPress={onReplace}
+                            />
+                        </>
+                    )}
+                </View>
+            </Card>
+            {feedback}
+        </>
     );
 }
 
 const styles = StyleSheet.create({
     card: { padding: 0 },
     image: { aspectRatio: 1.5, borderTopLeftRadius: radii.lg - 1, borderTopRightRadius: radii.lg - 1 },
-    progressBar: {
+    statusBar: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.xs,
@@ -89,7 +116,8 @@ const styles = StyleSheet.create({
         paddingLeft: spacing.lg,
         paddingRight: spacing.xs,
     },
-    progress: { flex: 1 },
-    details: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.sm },
+    explainedStatusBar: { paddingVertical: spacing.md },
+    status: { flex: 1 },
     actions: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
+    divider: { width: 1, backgroundColor: colors.border },
 });

@@ -33,8 +33,8 @@ export function TaskDetail({ event, task }: TaskDetailProps) {
     const { t } = useTranslation();
     const state = useTaskState(task);
     const entry = useTaskUploadEntry(task.id);
-    const { openCamera, cameraPermissionSheet } = useOpenCamera();
     const { choosePhoto, isChoosing, libraryPermissionSheet } = useChoosePhoto();
+    const { openCamera, cameraPermissionSheet } = useOpenCamera(choosePhoto);
     const [isReplacing, setIsReplacing] = useState(false);
     const [photoToDelete, setPhotoToDelete] = useState<Photo | null>(null);
     const [discardId, setDiscardId] = useState<string | null>(null);
@@ -62,6 +62,7 @@ export function TaskDetail({ event, task }: TaskDetailProps) {
             <TaskSummary task={task} variant={hasPhoto ? 'compact' : 'card'} />
             {entry && (
                 <QueuedPhotoCard
+                    key={entry.id}
                     entry={entry}
                     isReplacement={task.ownPhoto !== null}
                     isEditable={isOpen}

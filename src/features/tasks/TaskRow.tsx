@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Task } from '../../api/types';
 import { Text } from '../../components/atoms/Text';
@@ -14,7 +14,7 @@ import { useTaskUploadEntry } from '../uploads/UploadQueueProvider';
 import { getTaskAppearance } from './taskAppearance';
 import type { TaskState } from './taskState';
 import { TaskStateChip } from './TaskStateChip';
-import { TaskThumbnail } from './TaskThumbnail';
+import { TaskThumbnail, THUMBNAIL_SIZE } from './TaskThumbnail';
 
 export interface TaskRowProps {
     task: Task;
@@ -24,6 +24,18 @@ export interface TaskRowProps {
     onOpenCamera(task: Task): void;
 }
 
+/** The width of the gutters, the thumbnail and the camera button. */
+const RESERVED_WIDTH = 180;
+/** The average width of a title's character at a font scale of 1. */
+const CHARACTER_WIDTH = 8.5;
+
+/** iOS does not hyphenate: it splits a word that is wider than its line at any character. */
+function useFitsBesideThumbnail(title: string): boolean {
+    const { width, fontScale } = useWindowDimensions();
+    const maxWordLength = (width - RESERVED_WIDTH) / (CHARACTER_WIDTH * fontScale);
+    return title.split(/[\s-]/).every((word) => word.length <= maxWordLength);
+}
+
 export function TaskRow({ task, state, isHighlighted, onOpenCamera }: TaskRowProps) {
     const { t } = useTranslation();
     const navigation = useAppNavigation();
@@ -31,6 +43,12 @@ export function TaskRow({ task, state, isHighlighted, onOpenCamera }: TaskRowPro
     const { color } = getTaskAppearance(task.category);
     // Replacing a photo needs the confirmation in Task detail.
     const hasCameraShortcut = state === 'open' && task.ownPhoto === null && entry === undefined;
+    const isTitleInline = useFitsBesideThumbnail(task.title);
+    const title = (
+        <Text variant='rowTitle' numberOfLines={3}>
+            {task.title}
+        </Text>
+    );
 
     return (
         <View>
@@ -38,27 +56,28 @@ export function TaskRow({ task, state, isHighlighted, onOpenCamera }: TaskRowPro
                 variant='row'
                 accent={isHighlighted ? color : undefined}
                 onPress={() => navigation.navigate('TaskDetail', { eventId: task.eventId, taskId: task.id })}
-                style={[styles.row, hasCameraShortcut && styles.rowWithShortcut]}
+                style={styles.card}
             >
-                <TaskThumbnail task={task} state={state} entry={entry} />
-                <View style={styles.texts}>
-                    <Text variant='rowTitle' numberOfLines={3}>
-                        {task.title}
-                    </Text>
-                    <View style={styles.details}>
-                        {entry ? <UploadChip entry={entry} /> : <TaskStateChip task={task} />}
-                        {task.photoCount > 0 && !hasCameraShortcut && (
-                            <Text variant='caption' color={colors.secondaryText}>
-                                {t('common.photoCount', { count: task.photoCount })}
-                            </Text>
-                        )}
+                {!isTitleInline && title}
+                <View style={[styles.row, hasCameraShortcut && styles.rowWithShortcut]}>
+                    <TaskThumbnail task={task} state={state} entry={entry} />
+                    <View style={styles.texts}>
+                        {isTitleInline && title}
+                        <View style={styles.details}>
+                            {entry ? <UploadChip entry={entry} /> : <TaskStateChip task={task} />}
+                            {task.photoCount > 0 && (
+                                <Text variant='caption' color={colors.secondaryText}>
+                                    {t('common.photoCount', { count: task.photoCount })}
+                                </Text>
+                            )}
+                        </View>
                     </View>
+                    {!hasCameraShortcut && <ChevronRight size={20} color={colors.mutedText} />}
                 </View>
-                {!hasCameraShortcut && <ChevronRight size={20} color={colors.mutedText} />}
             </Card>
             {/* A sibling of the card, because screen readers do not reach a button inside a button. */}
             {hasCameraShortcut && (
-                <View style={styles.shortcut}>
+                <View style={[styles.shortcut, isTitleInline ? styles.centeredShortcut : styles.bottomShortcut]}>
                     <IconButton
                         variant='tinted'
                         icon={Camera}
@@ -73,16 +92,12 @@ export function TaskRow({ task, state, isHighlighted, onOpenCamera }: TaskRowPro
 }
 
 const styles = StyleSheet.create({
+    card: { gap: spacing.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    rowWithShortcut: { paddingRight: spacing.md + MIN_TOUCH_SIZE + spacing.xs },
+    rowWithShortcut: { paddingRight: MIN_TOUCH_SIZE + spacing.xs },
     texts: { flex: 1, gap: spacing.xs + 1 },
     details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
-    shortcut: {
-        position: 'absolute',
-        top: 0,
-        bottom: 0,
-        right: spacing.md,
-        justifyContent: 'center',
-        pointerEvents: 'box-none',
-    },
+    shortcut: { position: 'absolute', right: spacing.md, justifyContent: 'center', pointerEvents: 'box-none' },
+    centeredShortcut: { top: 0, bottom: 0 },
+    bottomShortcut: { bottom: spacing.md, height: THUMBNAIL_SIZE },
 });

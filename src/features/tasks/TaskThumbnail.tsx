@@ -29,7 +29,7 @@ interface BadgedImageProps {
     children: ReactNode;
 }
 
-const SIZE = 54;
+export const THUMBNAIL_SIZE = 54;
 
 function BadgedImage({ icon: Icon, color, children }: BadgedImageProps) {
     const { t } = useTranslation();
@@ -69,14 +69,14 @@ export function TaskThumbnail({ task, state, entry }: TaskThumbnailProps) {
             icon={state === 'upcoming' ? Lock : icon}
             color={state === 'closed' ? colors.mutedText : color}
             variant={state === 'open' ? 'gradient' : 'tinted'}
-            size={SIZE}
+            size={THUMBNAIL_SIZE}
             borderRadius={radii.sm}
         />
     );
 }
 
 const styles = StyleSheet.create({
-    image: { width: SIZE, height: SIZE, borderRadius: radii.sm },
+    image: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.sm },
     badge: {
         position: 'absolute',
         right: -6,

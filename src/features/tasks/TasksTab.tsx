@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useClockValue } from '../../api/ConnectionProvider';
@@ -22,11 +23,15 @@ import { EventStartCard } from './EventStartCard';
 import { TaskRow } from './TaskRow';
 import { groupTasks } from './taskSections';
 import { getTaskState } from './taskState';
+import { useChoosePhoto } from './useChoosePhoto';
 import { useOpenCamera } from './useOpenCamera';
 
 export interface TasksTabProps {
     event: Event;
 }
+
+/** The notification prompt follows this many tasks, so that it is in view without pushing the first ones down. */
+const TASK_COUNT_ABOVE_PROMPT = 3;
 
 export function TasksTab({ event }: TasksTabProps) {
     const { t } = useTranslation();
@@ -34,7 +39,8 @@ export function TasksTab({ event }: TasksTabProps) {
     const eventStatus = useEventStatus(event);
     const states = useClockValue((now) => event.tasks.map((task) => getTaskState(task, now)));
     const entries = useUploadEntries(event.id);
-    const { openCamera, cameraPermissionSheet } = useOpenCamera();
+    const { choosePhoto, libraryPermissionSheet } = useChoosePhoto();
+    const { openCamera, cameraPermissionSheet } = useOpenCamera(choosePhoto);
     const refreshControl = useRefreshControl(() =>
         queryClient.invalidateQueries({ queryKey: getEventScopeKey(event.id) }),
     );
@@ -47,6 +53,7 @@ export function TasksTab({ event }: TasksTabProps) {
     const openTasks = sections.find(({ state }) => state === 'open')?.tasks ?? [];
     const nextUpcomingTask = sections.find(({ state }) => state === 'upcoming')?.tasks[0];
     const nextOpenTask = openTasks.find((task) => !hasPhoto(task));
+    const taskAbovePrompt = sections[0]?.tasks.slice(0, TASK_COUNT_ABOVE_PROMPT).at(-1);
     const doneCount = openTasks.filter((task) => task.ownPhoto !== null).length;
 
     return (
@@ -67,20 +74,23 @@ export function TasksTab({ event }: TasksTabProps) {
                             )}
                         </View>
                         {tasks.map((task, index) => (
-                            <FadeInView key={task.id} index={index}>
-                                <TaskRow
-                                    task={task}
-                                    state={state}
-                                    isHighlighted={task === nextOpenTask}
-                                    onOpenCamera={openCamera}
-                                />
-                            </FadeInView>
+                            <Fragment key={task.id}>
+                                <FadeInView index={index}>
+                                    <TaskRow
+                                        task={task}
+                                        state={state}
+                                        isHighlighted={task === nextOpenTask}
+                                        onOpenCamera={openCamera}
+                                    />
+                                </FadeInView>
+                                {task === taskAbovePrompt && <NotificationPrompt event={event} />}
+                            </Fragment>
                         ))}
                     </View>
                 ))}
-                <NotificationPrompt event={event} />
             </ScreenBody>
             {cameraPermissionSheet}
+            {libraryPermissionSheet}
         </>
     );
 }

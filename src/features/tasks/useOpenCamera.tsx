@@ -1,6 +1,8 @@
+import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactElement } from 'react';
 
 import type { Task } from '../../api/types';
+import { Button } from '../../components/molecules/Button';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
@@ -12,26 +14,44 @@ export interface OpenCamera {
     cameraPermissionSheet: ReactElement;
 }
 
-export function useOpenCamera(): OpenCamera {
+/** After a denial the guest is offered the library instead, which `choosePhoto` opens. */
+export function useOpenCamera(choosePhoto: (task: Task) => void): OpenCamera {
     const { t } = useTranslation();
     const { cameraPermission } = useServices();
     const navigation = useAppNavigation();
-    const [isDenied, setIsDenied] = useState(false);
+    const [denial, setDenial] = useState<{ task: Task; step: 'explaining' | 'choosing' } | null>(null);
 
     async function openCamera(task: Task) {
         if ((await cameraPermission.request()) === 'granted') {
             navigation.navigate('Camera', { eventId: task.eventId, taskId: task.id });
         } else {
-            setIsDenied(true);
+            setDenial({ task, step: 'explaining' });
+        }
+    }
+
+    // iOS cannot present the photo picker while the sheet is still on screen.
+    function openLibraryIfChosen() {
+        if (denial?.step === 'choosing') {
+            setDenial(null);
+            choosePhoto(denial.task);
         }
     }
 
     const cameraPermissionSheet = (
         <PermissionSheet
-            visible={isDenied}
+            visible={denial?.step === 'explaining'}
             title={t('tasks.cameraDeniedTitle')}
             description={t('tasks.cameraDeniedDescription')}
-            onClose={() => setIsDenied(false)}
+            alternative={
+                <Button
+                    variant='secondary'
+                    icon={ImageIcon}
+                    label={t('tasks.chooseFromLibrary')}
+                    onPress={() => setDenial(denial && { ...denial, step: 'choosing' })}
+                />
+            }
+            onClose={() => setDenial(null)}
+            onClosed={openLibraryIfChosen}
         />
     );
 

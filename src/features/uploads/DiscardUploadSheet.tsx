@@ -1,7 +1,9 @@
-import { ConfirmSheet } from '../../components/molecules/ConfirmSheet';
+import { useState } from 'react';
+
+import { Sheet } from '../../components/molecules/Sheet';
 import { useTranslation } from '../../i18n/useTranslation';
+import { DiscardUploadChoices } from './DiscardUploadChoices';
 import type { UploadEntry } from './uploadEntry';
-import { useUploadQueue } from './UploadQueueProvider';
 
 export interface DiscardUploadSheetProps {
     /** The sheet is visible while there is an entry. */
@@ -11,16 +13,20 @@ export interface DiscardUploadSheetProps {
 
 export function DiscardUploadSheet({ entry, onClose }: DiscardUploadSheetProps) {
     const { t } = useTranslation();
-    const queue = useUploadQueue();
+    // Keeps the content while the sheet closes.
+    const [shownEntry, setShownEntry] = useState(entry);
+    if (entry !== undefined && entry !== shownEntry) {
+        setShownEntry(entry);
+    }
 
     return (
-        <ConfirmSheet
+        <Sheet
             visible={entry !== undefined}
             title={t('uploads.discardTitle')}
             description={t('uploads.discardDescription')}
-            confirmLabel={t('uploads.discardConfirm')}
-            onConfirm={() => entry && queue.discardUpload(entry.id)}
             onClose={onClose}
-        />
+        >
+            {shownEntry && <DiscardUploadChoices key={shownEntry.id} entry={shownEntry} onCancel={onClose} />}
+        </Sheet>
     );
 }

@@ -8,6 +8,7 @@ import { Text } from '../../components/atoms/Text';
 import { ScreenBody } from '../../components/molecules/ScreenBody';
 import { useTranslation } from '../../i18n/useTranslation';
 import { colors, radii, spacing, withOpacity } from '../../theme';
+import { useIsShortScreen } from '../../theme/useIsShortScreen';
 import { PhotoImage } from '../photos/PhotoImage';
 import { getTaskAppearance } from '../tasks/taskAppearance';
 import { AverageRating } from './AverageRating';
@@ -19,6 +20,7 @@ export interface RevealStageProps {
     isWinnerShown: boolean;
 }
 
+const MAX_SINGLE_LINE_NAME_LENGTH = 14;
 const PRINT_MARGIN = 8;
 const PRINT_SPRING = { damping: 12, stiffness: 110, mass: 0.9 };
 
@@ -26,6 +28,8 @@ const PRINT_SPRING = { damping: 12, stiffness: 110, mass: 0.9 };
 export function RevealStage({ result, isWinnerShown }: RevealStageProps) {
     const { t } = useTranslation();
     const { task, photo } = result;
+    const isShortScreen = useIsShortScreen();
+    const isCompact = isShortScreen && photo.authorName.length > MAX_SINGLE_LINE_NAME_LENGTH;
     const [frame, setFrame] = useState({ width: 0, height: 0 });
     const entrance = useSharedValue(0);
     const printStyle = useAnimatedStyle(() => ({
@@ -48,7 +52,12 @@ export function RevealStage({ result, isWinnerShown }: RevealStageProps) {
         <View style={styles.stage}>
             <View aria-hidden={!isWinnerShown} style={[styles.stage, !isWinnerShown && styles.hidden]}>
                 <ScreenBody hasFooter contentContainerStyle={styles.winner}>
-                    <Text role='heading' variant={hasLongTitle(task) ? 'heading' : 'title'} align='center'>
+                    <Text
+                        role='heading'
+                        variant={hasLongTitle(task) ? 'heading' : 'title'}
+                        align='center'
+                        numberOfLines={isShortScreen ? 2 : undefined}
+                    >
                         {task.title}
                     </Text>
                     <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
@@ -61,7 +70,7 @@ export function RevealStage({ result, isWinnerShown }: RevealStageProps) {
                         </Animated.View>
                     </View>
                     <WinnerChip isOwn={photo.isOwn} />
-                    <Text variant='display' align='center'>
+                    <Text variant={isCompact ? 'heading' : 'display'} align='center'>
                         {photo.authorName}
                     </Text>
                     <AverageRating average={result.avgRating} ratingCount={result.ratingCount} />

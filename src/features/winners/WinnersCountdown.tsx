@@ -12,6 +12,7 @@ import { ScreenBody } from '../../components/molecules/ScreenBody';
 import { padTwoDigits } from '../../i18n/formatters';
 import { useTranslation } from '../../i18n/useTranslation';
 import { colors, radii, spacing } from '../../theme';
+import { useIsShortScreen } from '../../theme/useIsShortScreen';
 import { splitDuration } from '../../utils/duration';
 import { PhotoImage } from '../photos/PhotoImage';
 import { RatePhotosFooter } from '../ratings/RatePhotosFooter';
@@ -24,19 +25,20 @@ export interface WinnersCountdownProps {
 export function WinnersCountdown({ event }: WinnersCountdownProps) {
     const { t } = useTranslation();
     const { width, height } = useWindowDimensions();
-    const size = Math.min(128, width / 3, height / 7);
+    const isShortScreen = useIsShortScreen();
+    const size = Math.min(128, width / 3, height / (isShortScreen ? 9 : 7));
     const ownPhoto = event.tasks.find((task) => task.ownPhoto)?.ownPhoto;
 
     return (
         <>
-            <ScreenBody contentContainerStyle={styles.content}>
+            <ScreenBody contentContainerStyle={[styles.content, isShortScreen && styles.compactContent]}>
                 <PrintFan
                     pictureSize={size}
                     left={<BlurredPrint photo={event.coverPhoto} icon={Palette} color={colors.secondary} size={size} />}
                     center={<IconTile icon={Trophy} color={colors.gold} size={size} borderRadius={0} />}
                     right={<BlurredPrint photo={ownPhoto} icon={Heart} color={colors.primary} size={size} />}
                 />
-                <Text role='heading' variant='title' align='center' style={styles.title}>
+                <Text role='heading' variant={isShortScreen ? 'heading' : 'title'} align='center' style={styles.title}>
                     {t('winners.pendingTitle')}
                 </Text>
                 <CountdownTiles endsAt={event.endsAt} />
@@ -96,6 +98,7 @@ function CountdownTiles({ endsAt }: Pick<Event, 'endsAt'>) {
 
 const styles = StyleSheet.create({
     content: { alignItems: 'center', justifyContent: 'center', paddingTop: spacing.xl },
+    compactContent: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 0 },
     title: { maxWidth: 290 },
     tiles: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
     tile: {

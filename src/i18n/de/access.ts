@@ -14,6 +14,7 @@ export const access: Messages['access'] = {
         title: 'Fotos abgelaufen',
         description: 'Fotos werden 30 Tage nach dem Event gelöscht. Was du auf dem Handy gespeichert hast, bleibt dir.',
     },
+    unavailable: 'Nicht mehr verfügbar',
     backToEvents: 'Zurück zu meinen Events',
     dismiss: '%{name} ausblenden',
 };

@@ -4,7 +4,7 @@ export const home: Messages['home'] = {
     profile: 'Profil',
     joinEvent: 'Beitreten',
     createEvent: 'Event erstellen',
-    offlineReason: 'Beitreten und Erstellen geht nur online.',
+    offlineReason: 'Beitreten und Erstellen gehen nur online.',
     emptyTitle: 'Die Party kann losgehen',
     emptyDescription: 'Tritt mit dem Code aus deiner Einladung einem Event bei oder erstelle eins für deine Feier.',
     steps: {

@@ -9,7 +9,7 @@ export const join: Messages['join'] = {
     or: 'oder',
     scanQr: 'QR-Code scannen',
     scanQrDescription: 'Richte die Kamera auf den Code',
-    offlineReason: 'Zum Beitreten brauchst du Empfang. Versuch es gleich noch einmal.',
+    offlineReason: 'Zum Beitreten brauchst du Empfang. Versuch es später wieder.',
     notFoundAdvice: 'Prüf den Code oder frag den Gastgeber nach dem aktuellen.',
     impossibleCharacters: 'Codes enthalten nie %{characters}. Sie bestehen aus A bis Z und 2 bis 9, ohne O und I.',
     quotedCharacter: '„%{character}“',

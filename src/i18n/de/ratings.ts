@@ -4,7 +4,7 @@ export const ratings: Messages['ratings'] = {
     controlLabel: 'Deine Bewertung',
     starCount: { one: '1 Stern', other: '%{count} Sterne' },
     unratedHint: 'Wie viele Sterne gibst du?',
-    ratedHint: 'Ändern kannst du das bis %{time}',
+    ratedHint: 'Änderbar bis %{time}',
     offlineHint: 'Bewerten geht, sobald du online bist',
     ownPhotoHint: 'Deinen Schnitt siehst du nach dem Event',
     lockedHint: 'Die Bewertung ist beendet',

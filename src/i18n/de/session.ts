@@ -9,7 +9,7 @@ export const session: Messages['session'] = {
     nicknameHint: 'Mindestens 3 Buchstaben.',
     welcomeHint: 'Ab 3 Buchstaben. Ohne Konto und Passwort.',
     nicknameErrors: {
-        tooShort: 'Dein Spitzname braucht mindestens 3 Buchstaben.',
+        tooShort: 'Gib mindestens 3 Buchstaben ein.',
         tooLong: 'Dein Spitzname darf höchstens %{max} Zeichen haben.',
         controlCharacters: 'Hier steckt ein unsichtbares Zeichen drin. Bitte tipp deinen Spitznamen neu ein.',
     },

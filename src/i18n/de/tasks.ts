@@ -8,7 +8,7 @@ export const tasks: Messages['tasks'] = {
     upcomingChip: 'Bald · noch %{time}',
     closedChip: 'Beendet',
     startsIn: 'Bis zum Start',
-    startsDescription: '%{start}. Schau dir schon mal die Aufgaben an und plane deine Motive.',
+    startsDescription: '%{start}. Schau dir schon mal die Aufgaben an und plan deine Motive.',
     allDoneTitle: 'Alles erledigt!',
     allDoneDescription: 'Du hast für jede offene Aufgabe ein Foto.',
     nextTaskDescription: 'Nächste Aufgabe: %{start}',
@@ -38,8 +38,8 @@ export const tasks: Messages['tasks'] = {
     deleted: 'Foto gelöscht',
     cameraDeniedTitle: 'Kamera erlauben',
     cameraDeniedDescription:
-        'Knipsfest braucht die Kamera, damit du Fotos für die Aufgaben machen kannst. Erlaube sie in den Einstellungen oder wähle ein Foto aus deiner Mediathek.',
-    libraryDeniedTitle: 'Fotos erlauben',
+        'Knipsfest braucht die Kamera, damit du Fotos für die Aufgaben machen kannst. Erlaube sie in den Einstellungen oder wähl ein Foto aus deiner Mediathek.',
+    libraryDeniedTitle: 'Zugriff auf Fotos erlauben',
     libraryDeniedDescription:
         'Knipsfest braucht Zugriff auf deine Mediathek, damit du ein Foto auswählen kannst. Erlaube ihn in den Einstellungen.',
     camera: {
@@ -49,10 +49,10 @@ export const tasks: Messages['tasks'] = {
         review: 'Deine Aufnahme',
         retake: 'Wiederholen',
         usePhoto: 'Verwenden',
-        discardDescription: 'Es wurde nicht gesendet und geht verloren.',
+        discardDescription: 'Es wurde nicht hochgeladen und geht verloren.',
         captureError: 'Die Aufnahme hat nicht geklappt. Versuch es bitte noch einmal.',
         unavailableTitle: 'Die Kamera startet nicht',
         unavailableDescription:
-            'Vielleicht nutzt sie gerade eine andere App. Schließ diese und versuch es noch einmal.',
+            'Vielleicht nutzt sie gerade eine andere App. Schließ die andere App und versuch es noch einmal.',
     },
 };

@@ -17,13 +17,13 @@ export const uploads: Messages['uploads'] = {
         refused: 'Nicht angenommen',
     },
     reasons: {
-        offline: 'Es wird gesendet, sobald du wieder online bist.',
+        offline: 'Es geht raus, sobald du online bist.',
         network: 'Die Verbindung war zu schwach.',
         disk_full: 'Dein Speicher ist voll. Schaff etwas Platz und versuch es dann noch einmal.',
         unreadable_file: 'Diese Datei lässt sich nicht als Foto lesen.',
         photo_removed: 'Es ist angekommen, wurde aber inzwischen entfernt.',
-        task_closed: 'Die Aufgabe war schon beendet, als es ankam.',
-        task_not_open: 'Die Aufgabe war noch nicht offen. Es wird gesendet, sobald sie beginnt.',
+        task_closed: 'Die Aufgabe war schon beendet.',
+        task_not_open: 'Die Aufgabe war noch nicht offen. Dein Foto wird hochgeladen, sobald sie beginnt.',
         ratings_locked: 'Das Event war schon vorbei. Dein bewertetes Foto bleibt.',
         access_denied: 'Du hast keinen Zugriff mehr auf dieses Event.',
     },
@@ -33,8 +33,9 @@ export const uploads: Messages['uploads'] = {
         failed: { one: '1 Foto ist nicht angekommen', other: '%{count} Fotos sind nicht angekommen' },
         message: { one: 'Es ist auf diesem Handy gesichert.', other: 'Sie sind auf diesem Handy gesichert.' },
     },
-    saveToPhone: 'Foto speichern',
+    saveToPhone: 'Aufs Handy speichern',
     saved: 'Gespeichert',
+    shortLabels: { retry: 'Erneut', saved: 'Gespeichert' },
     saveError: 'Das Foto ließ sich nicht speichern. Versuch es bitte noch einmal.',
     saveDeniedTitle: 'Speichern erlauben',
     saveDeniedDescription:
@@ -42,7 +43,6 @@ export const uploads: Messages['uploads'] = {
     pickError: 'Das Foto ließ sich nicht öffnen. Versuch es bitte noch einmal.',
     discard: 'Verwerfen',
     discardTitle: 'Foto verwerfen?',
-    discardDescription:
-        'Es wird nicht hochgeladen. Ein in Knipsfest aufgenommenes Foto geht verloren, wenn du es nicht vorher speicherst.',
+    discardDescription: 'Es wird nicht hochgeladen. Hast du es mit Knipsfest gemacht, ist es ohne Speichern weg.',
     discardConfirm: 'Foto verwerfen',
 };

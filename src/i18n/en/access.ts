@@ -11,6 +11,7 @@ export const access = {
         title: 'Photos expired',
         description: 'Photos are deleted 30 days after the event. Anything you saved to your phone is still there.',
     },
+    unavailable: 'No longer available',
     backToEvents: 'Back to my events',
     dismiss: 'Dismiss %{name}',
 };

@@ -1,7 +1,7 @@
 export const downloads = {
     title: 'Download all',
     heading: 'Keep the memories',
-    deletionDate: 'The photos are deleted on %{date}. What you save stays yours.',
+    deletionDate: 'The photos will be deleted on %{date}. What you save stays yours.',
     selectionLabel: 'Which photos?',
     selections: { all: 'All photos', winners: 'Only the winners', own: 'Only my photos' },
     winnersPending: 'After the event',

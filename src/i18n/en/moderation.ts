@@ -22,7 +22,7 @@ export const moderation = {
     },
     hiddenMembers: {
         title: 'Hidden guests',
-        description: 'You don’t see the photos of these guests. They don’t know that.',
+        description: 'You don’t see these guests’ photos, and they aren’t told.',
         emptyTitle: 'Nobody is hidden',
         emptyDescription: 'To stop seeing someone’s photos, open one of them and hide that guest from its menu.',
         undo: 'Unhide',

@@ -37,7 +37,7 @@ export const tasks = {
     cameraDeniedTitle: 'Allow the camera',
     cameraDeniedDescription:
         'Knipsfest needs the camera to take photos for your tasks. Allow it in Settings, or choose a photo from your library.',
-    libraryDeniedTitle: 'Allow your photos',
+    libraryDeniedTitle: 'Allow access to your photos',
     libraryDeniedDescription: 'Knipsfest needs your library so that you can pick a photo. Allow it in Settings.',
     camera: {
         flip: 'Flip camera',
