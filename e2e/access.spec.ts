@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { DAY_MS, SECOND_MS } from '../src/utils/duration';
-import { expect, test, type Phone, type TestApi } from './support';
+import { expect, openEventSettings, selectTab, test, type Phone, type TestApi } from './support';
 
 const EVENT_NAME = 'Lena & Jonas';
 /** The app delays saving its cache by up to 10 seconds. */
@@ -28,15 +28,9 @@ async function createEventWithPhoto(api: TestApi) {
 
 async function openGallery({ page }: Phone, photoId: string) {
     await page.getByText(EVENT_NAME).click();
-    await page.getByRole('tab', { name: 'Gallery' }).click();
+    await selectTab(page, 'gallery');
     await expect(page.getByRole('button', { name: 'Photo by Lena' })).toBeVisible();
     await pollSavedCache(page).toContain(photoId);
-}
-
-async function openSettings({ page }: Phone) {
-    await page.getByText(EVENT_NAME).click();
-    await page.getByRole('button', { name: 'Event menu' }).click();
-    await page.getByRole('button', { name: 'Event settings' }).click();
 }
 
 test('acceptance check 10: a removed guest who reopens the event has no access, and the photo links fail', async ({
@@ -65,12 +59,12 @@ test('acceptance check 10: a guest looking at a photo loses it as the host remov
     api,
     openPhone,
 }) => {
-    const { guest, host, photo } = await createEventWithPhoto(api);
+    const { event, guest, host, photo } = await createEventWithPhoto(api);
     const guestPhone = await openPhone({ token: guest.token });
     await openGallery(guestPhone, photo.id);
     await guestPhone.page.getByRole('button', { name: 'Photo by Lena' }).click();
     const hostPhone = await openPhone({ token: host.token });
-    await openSettings(hostPhone);
+    await openEventSettings(hostPhone.page, event);
 
     await hostPhone.page.getByRole('button', { name: 'Remove Jil' }).click();
     await hostPhone.page.getByRole('button', { name: 'Remove guest' }).click();
@@ -100,11 +94,11 @@ test('acceptance check 12: 30 days after the end the photos have expired and the
 });
 
 test('a guest sees at once that the host has deleted the event', async ({ api, openPhone }) => {
-    const { guest, host, photo } = await createEventWithPhoto(api);
+    const { event, guest, host, photo } = await createEventWithPhoto(api);
     const guestPhone = await openPhone({ token: guest.token });
     await openGallery(guestPhone, photo.id);
     const hostPhone = await openPhone({ token: host.token });
-    await openSettings(hostPhone);
+    await openEventSettings(hostPhone.page, event);
 
     await hostPhone.page.getByRole('button', { name: 'Delete event' }).click();
     await hostPhone.page.getByRole('button', { name: 'Delete for everyone' }).click();

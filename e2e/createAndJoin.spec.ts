@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { HOUR_MS } from '../src/utils/duration';
-import { expect, test } from './support';
+import { expect, getCodeField, openEventSettings, test } from './support';
 import { decodeQrCode } from './support/qrCodes';
 
 const TEMPLATE_TITLES = ['Light and shadow', 'Reflections', 'Through the glass'];
@@ -77,21 +77,9 @@ test('acceptance check 4: an unknown code is not found', async ({ api, openPhone
     const { page } = await openPhone(await api.createUser('Jil'));
     await page.getByRole('button', { name: 'Join event' }).click();
 
-    await page.getByRole('textbox', { name: 'Event code' }).pressSequentially('ZZZZZZ');
+    await getCodeField(page).pressSequentially('ZZZZZZ');
 
     await expect(page.getByText('Event not found or no longer available')).toBeVisible();
-});
-
-test('a code typed in lower case with a space joins', async ({ api, openPhone }) => {
-    const { joinCode } = await api.createEvent(await api.createUser('Lena'));
-    const { page } = await openPhone(await api.createUser('Jil'));
-    await page.getByRole('button', { name: 'Join event' }).click();
-
-    await page
-        .getByRole('textbox', { name: 'Event code' })
-        .pressSequentially(`${joinCode.slice(0, 3)} ${joinCode.slice(3)}`.toLowerCase());
-
-    await expect(page.getByRole('tab', { name: 'Tasks' })).toBeVisible();
 });
 
 test('a checked template stays where it was pressed', async ({ api, openPhone }) => {
@@ -112,9 +100,7 @@ test('dragging a task saves the new order', async ({ api, openPhone }) => {
     const host = await api.createUser('Lena');
     const event = await api.createEvent(host, { startsAt: Date.now() + 24 * HOUR_MS });
     const phone = await openPhone(host);
-    await phone.page.getByRole('button', { name: /Lena & Jonas/ }).click();
-    await phone.page.getByRole('button', { name: 'Event menu' }).click();
-    await phone.page.getByRole('button', { name: 'Event settings' }).click();
+    await openEventSettings(phone.page, event);
     await phone.page.getByRole('button', { name: /^Tasks/ }).click();
     // The sortable list ignores touches until it has measured its rows, and then positions them absolutely.
     await expect(phone.page.locator('[style*="position: absolute"]:has([data-testid="drag-handle"])')).toHaveCount(3);

@@ -1,4 +1,4 @@
-import { expect, t, test } from './support';
+import { expect, openEvent, t, test } from './support';
 
 async function openDownloadScreen(api, openPhone) {
     const host = await api.createUser('Lena');
@@ -7,7 +7,7 @@ async function openDownloadScreen(api, openPhone) {
     await api.uploadPhoto(host, event.tasks[0]);
     await api.uploadPhoto(host, event.tasks[1]);
     const phone = await openPhone({ token: guest.token });
-    await phone.page.getByText(event.name).click();
+    await openEvent(phone.page, event);
     await phone.page.getByRole('button', { name: t('event.menu') }).click();
     await phone.page.getByRole('button', { name: t('event.downloadAll') }).click();
     return phone;

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../src/utils/duration';
-import { expect, test } from './support';
+import { expect, openEvent, selectTab, test } from './support';
 
 /** Jil has one photo, and two newer ones are by Marie and Tom. */
 async function openGallery(api, openPhone) {
@@ -9,8 +9,8 @@ async function openGallery(api, openPhone) {
     await api.uploadPhoto(await api.createGuest('Tom', event), event.tasks[0]);
     await api.uploadPhoto(await api.createGuest('Marie', event), event.tasks[0]);
     const phone = await openPhone({ token: guest.token });
-    await phone.page.getByText(event.name).click();
-    await phone.page.getByRole('tab', { name: 'Gallery' }).click();
+    await openEvent(phone.page, event);
+    await selectTab(phone.page, 'gallery');
     return { phone, page: phone.page, event, guest };
 }
 
@@ -50,7 +50,7 @@ test('the last of several quick ratings is stored and shown in the gallery', asy
 
 test('the rating queue leads through every photo of the other guests', async ({ api, openPhone }) => {
     const { page, event, guest } = await openGallery(api, openPhone);
-    await page.getByRole('tab', { name: 'Tasks' }).click();
+    await selectTab(page, 'tasks');
     await page.getByRole('button', { name: /Rate photos/ }).click();
 
     for (const position of ['1 of 2', '2 of 2']) {

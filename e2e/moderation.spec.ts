@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, openEvent, openEventSettings, selectTab, test } from './support';
 
 test('a reported photo is hidden for the reporter, and the host removes it for everyone', async ({
     api,
@@ -11,8 +11,8 @@ test('a reported photo is hidden for the reporter, and the host removes it for e
     await api.uploadPhoto(author, event.tasks[0]);
 
     const { page } = await openPhone({ token: reporter.token });
-    await page.getByText(event.name).click();
-    await page.getByRole('tab', { name: 'Gallery' }).click();
+    await openEvent(page, event);
+    await selectTab(page, 'gallery');
     await page.getByRole('button', { name: 'Photo by Marie' }).click();
     await page.getByRole('button', { name: 'Photo options' }).click();
     await page.getByRole('button', { name: 'Report photo' }).click();
@@ -22,9 +22,7 @@ test('a reported photo is hidden for the reporter, and the host removes it for e
     expect(await api.listPhotos(author, event)).toHaveLength(1);
 
     const { page: hostPage } = await openPhone({ token: host.token });
-    await hostPage.getByText(event.name).click();
-    await hostPage.getByRole('button', { name: 'Event menu' }).click();
-    await hostPage.getByRole('button', { name: 'Event settings' }).click();
+    await openEventSettings(hostPage, event);
     await hostPage.getByRole('button', { name: 'Reported photos' }).click();
     await expect(hostPage.getByText('I am in this photo')).toBeVisible();
     await hostPage.getByRole('button', { name: 'Remove the photo by Marie' }).click();

@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { HOUR_MS, SECOND_MS } from '../src/utils/duration';
-import { createJpeg, expect, test, type TestApi } from './support';
+import { createJpeg, expect, getRow, openEvent, selectTab, takePhoto, test, type TestApi } from './support';
 
 const OFFLINE_BANNER = 'Offline – showing saved data';
 
@@ -9,20 +7,6 @@ async function createEventWithGuest(api: TestApi) {
     const host = await api.createUser('Lena');
     const event = await api.createEvent(host);
     return { host, event, guest: await api.createGuest('Jil', event) };
-}
-
-async function openEvent(page: Page) {
-    await page.getByRole('button', { name: /Lena & Jonas/ }).click();
-}
-
-function getTaskRow(page: Page, title: string) {
-    return page.getByRole('button').filter({ hasText: title });
-}
-
-async function takePhoto(page: Page) {
-    await page.getByRole('button', { name: 'Take photo: The first dance' }).click();
-    await page.getByRole('button', { name: 'Take photo', exact: true }).click();
-    await page.getByRole('button', { name: 'Use photo' }).click();
 }
 
 test('acceptance check 5: a task with a custom window is upcoming and has no upload buttons until it opens', async ({
@@ -39,9 +23,9 @@ test('acceptance check 5: a task with a custom window is upcoming and has no upl
     const { page } = phone;
     const uploadButtons = page.getByRole('button', { name: /^(Take photo|Choose from library)/ });
 
-    await openEvent(page);
-    await expect(getTaskRow(page, 'Sparklers')).toContainText(/Upcoming · in 0:5\d:\d\d/);
-    await getTaskRow(page, 'Sparklers').click();
+    await openEvent(page, event);
+    await expect(getRow(page, 'Sparklers')).toContainText(/Upcoming · in 0:5\d:\d\d/);
+    await getRow(page, 'Sparklers').click();
     await expect(page.getByText('Not open yet')).toBeVisible();
     await expect(uploadButtons).toHaveCount(0);
 
@@ -58,8 +42,8 @@ test('acceptance check 6: replacing a photo leaves only the new one, without rat
     const phone = await openPhone({ token: guest.token });
     const { page } = phone;
     const libraryButton = page.getByRole('button', { name: 'Choose from library' });
-    await openEvent(page);
-    await getTaskRow(page, 'The first dance').click();
+    await openEvent(page, event);
+    await getRow(page, 'The first dance').click();
     await phone.chooseLibraryPhoto(libraryButton, createJpeg({ width: 600, height: 800 }));
     await expect(page.getByRole('button', { name: 'Open your photo' })).toBeVisible();
     for (const photo of await api.listPhotos(host, event)) {
@@ -82,16 +66,16 @@ test('acceptance check 11: a capture in airplane mode is queued, then uploaded t
     const { host, event, guest } = await createEventWithGuest(api);
     const phone = await openPhone({ token: guest.token });
     const { page } = phone;
-    await openEvent(page);
+    await openEvent(page, event);
     await phone.setOffline(true);
     await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
 
-    await takePhoto(page);
-    await expect(getTaskRow(page, 'The first dance')).toContainText('Waiting for signal');
+    await takePhoto(page, 'The first dance');
+    await expect(getRow(page, 'The first dance')).toContainText('Waiting for signal');
     expect(await api.listPhotos(host, event)).toEqual([]);
     await phone.setOffline(false);
 
-    await page.getByRole('tab', { name: 'Gallery' }).click();
+    await selectTab(page, 'gallery');
     await expect(page.getByRole('button', { name: /^Your photo/ })).toBeVisible();
     expect(await api.listPhotos(host, event)).toMatchObject([{ authorName: 'Jil' }]);
 });
@@ -100,33 +84,33 @@ test('acceptance check 11: the queued capture survives a restart while offline',
     const { host, event, guest } = await createEventWithGuest(api);
     const phone = await openPhone({ token: guest.token });
     const { page } = phone;
-    await openEvent(page);
+    await openEvent(page, event);
     await phone.setOffline(true);
-    await takePhoto(page);
-    await expect(getTaskRow(page, 'The first dance')).toContainText('Waiting for signal');
+    await takePhoto(page, 'The first dance');
+    await expect(getRow(page, 'The first dance')).toContainText('Waiting for signal');
 
     await phone.restart();
     await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
     await expect(page.getByRole('button', { name: /1 photo is waiting to upload/ })).toBeVisible();
-    await openEvent(page);
+    await openEvent(page, event);
     await phone.setOffline(false);
 
-    await page.getByRole('tab', { name: 'Gallery' }).click();
+    await selectTab(page, 'gallery');
     await expect(page.getByRole('button', { name: /^Your photo/ })).toBeVisible();
     expect(await api.listPhotos(host, event)).toMatchObject([{ authorName: 'Jil' }]);
 });
 
 test('a second phone sees a new photo without a refresh', async ({ api, openPhone }) => {
-    const { host, guest } = await createEventWithGuest(api);
+    const { host, event, guest } = await createEventWithGuest(api);
     const guestPhone = await openPhone({ token: guest.token });
     const hostPhone = await openPhone({ token: host.token });
-    await openEvent(guestPhone.page);
-    await openEvent(hostPhone.page);
+    await openEvent(guestPhone.page, event);
+    await openEvent(hostPhone.page, event);
     const emptyPage = hostPhone.page.waitForResponse(/\/photos\?/);
-    await hostPhone.page.getByRole('tab', { name: 'Gallery' }).click();
+    await selectTab(hostPhone.page, 'gallery');
     await emptyPage;
 
-    await takePhoto(guestPhone.page);
+    await takePhoto(guestPhone.page, 'The first dance');
 
     // Shorter than the polling interval, so only the socket can have announced the photo.
     const newPhoto = hostPhone.page.getByRole('button', { name: /^Photo by Jil/ });

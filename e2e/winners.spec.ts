@@ -1,4 +1,4 @@
-import { expect, t, test } from './support';
+import { expect, openEvent, t, test } from './support';
 
 async function submitRatedPhoto(api, event, nickname, starCounts) {
     const author = await api.createGuest(nickname, event);
@@ -10,7 +10,7 @@ async function submitRatedPhoto(api, event, nickname, starCounts) {
 
 async function openResults(openPhone, user, event) {
     const { page } = await openPhone({ token: user.token });
-    await page.getByText(event.name).click();
+    await openEvent(page, event);
     await page.getByRole('button', { name: t('winners.reveal.skip') }).click();
     return page;
 }
@@ -48,7 +48,7 @@ test('the countdown turns into the reveal without a reload', async ({ api, openP
     const event = await api.createEvent(host);
     await submitRatedPhoto(api, event, 'Anna', [5]);
     const { page } = await openPhone({ token: host.token });
-    await page.getByText(event.name).click();
+    await openEvent(page, event);
     await page.getByRole('tab', { name: t('event.tabs.winners') }).click();
     await expect(page.getByText('Winners are revealed when the event ends')).toBeVisible();
 

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../src/utils/duration';
-import { captureScreen, expect, t, test } from '../support';
-import { EVENT_NAME, pressButton } from './hostFixtures';
+import { captureScreen, expect, pressButton, signUp, t, test } from '../support';
+import { EVENT_NAME } from './names';
 
 test('events that are no longer available', async ({ api, openPhone }) => {
     const host = await api.createUser('Lena');
@@ -28,4 +28,22 @@ test('events that are no longer available', async ({ api, openPhone }) => {
     await pressButton(page, t('access.backToEvents'));
     await page.getByText('Summer party').click();
     await captureScreen(page, 'access-deleted');
+});
+
+test('an unexpected error', async ({ api, openPhone }) => {
+    const host = await api.createUser('Lena');
+    await api.createEvent(host);
+    const { page } = await openPhone();
+    // React logs the error that this test provokes, and a logged error would fail it.
+    await page.evaluate(() => void (console.error = () => undefined));
+    const items = (await api.listEvents(host)).map((event) => ({ ...event, name: { isRenderable: false } }));
+    await page.route(`${api.baseUrl}/events?*`, async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, json: { ...(await response.json()), items } });
+    });
+
+    await signUp(page, 'Jil');
+
+    await expect(page.getByText(t('common.unexpectedErrorTitle'))).toBeVisible();
+    await captureScreen(page, 'unexpected-error');
 });

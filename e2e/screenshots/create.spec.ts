@@ -1,42 +1,31 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, t, test } from '../support';
+import { captureScreen, expect, getRow, pickDateTime, pressButton, t, test } from '../support';
+import { LONGEST_EVENT_NAME, LONGEST_TASK_TITLE } from './names';
 
-const LONGEST_NAME = 'Goldene Hochzeit von Annemarie und Hans-Joachim Müller-Wolff';
-const LONGEST_TITLE = 'Die Großeltern mitten auf der Tanzfläche, wenn ihr allerliebstes Lied erklingt!!';
 /** A Saturday whose night has a clock change in Europe/Berlin. */
 const CLOCK_CHANGE_DATE = '2099-10-24';
 
-function getButton(page: Page, name: string) {
-    return page.getByRole('button', { name });
-}
-
-async function pickDateTime(page: Page, label: string, value: string) {
-    await getButton(page, `${label}:`).click();
-    await page.getByTestId('date-time-picker').fill(value);
-    await getButton(page, `${label}:`).click();
-}
-
 async function openTaskStep(page: Page, name: string) {
-    await getButton(page, t('home.createEvent')).click();
+    await pressButton(page, t('home.createEvent'));
     await page.getByRole('textbox', { name: t('create.details.nameLabel') }).fill(name);
     await pickDateTime(page, t('create.details.starts'), '2099-07-18T14:00');
     await pickDateTime(page, t('create.details.ends'), '2099-07-19T03:00');
-    await getButton(page, t('common.continue')).click();
+    await pressButton(page, t('common.continue'));
     await expect(page.getByRole('checkbox').first()).toBeVisible();
 }
 
 test('Create, step 1', async ({ api, openPhone }) => {
     const { page } = await openPhone(await api.createUser('Mia'));
-    await getButton(page, t('home.createEvent')).click();
+    await pressButton(page, t('home.createEvent'));
     await captureScreen(page, 'create-defaults');
 
-    await getButton(page, t('common.continue')).click();
+    await pressButton(page, t('common.continue'));
     await pickDateTime(page, t('create.details.ends'), '2020-01-01T12:00');
     await expect(page.getByText(t('create.details.errors.endNotAfterStart'))).toBeVisible();
     await captureScreen(page, 'create-name-missing-and-end-before-start');
 
-    await page.getByRole('textbox').fill(`${LONGEST_NAME}!`);
+    await page.getByRole('textbox').fill(`${LONGEST_EVENT_NAME}!`);
     await pickDateTime(page, t('create.details.ends'), '2099-10-25T04:00');
     await captureScreen(page, 'create-name-and-event-too-long');
 
@@ -46,11 +35,11 @@ test('Create, step 1', async ({ api, openPhone }) => {
     await captureScreen(page, 'create-end-in-past');
 
     await pickDateTime(page, t('create.details.starts'), `${CLOCK_CHANGE_DATE}T22:00`);
-    await getButton(page, `${t('create.details.ends')}:`).click();
+    await getRow(page, t('create.details.ends')).click();
     await expect(page.getByText(t('create.details.clockChange'))).toBeVisible();
     await captureScreen(page, 'create-picker');
 
-    await getButton(page, t('common.back')).click();
+    await pressButton(page, t('common.back'));
     await captureScreen(page, 'create-discard');
 });
 
@@ -64,11 +53,11 @@ test('Create, step 2', async ({ api, openPhone }) => {
     await page.getByRole('checkbox').nth(2).click();
     await captureScreen(page, 'create-tasks-templates');
 
-    await getButton(page, t('create.tasks.addOwn')).click();
-    await page.getByRole('textbox', { name: t('create.taskSheet.titleLabel') }).fill(LONGEST_TITLE);
+    await pressButton(page, t('create.tasks.addOwn'));
+    await page.getByRole('textbox', { name: t('create.taskSheet.titleLabel') }).fill(LONGEST_TASK_TITLE);
     await captureScreen(page, 'create-tasks-own-task');
 
-    await getButton(page, t('create.taskSheet.add')).click();
+    await pressButton(page, t('create.taskSheet.add'));
     await expect(page.getByRole('dialog')).toBeHidden();
     await page.getByRole('switch').first().click();
     await pickDateTime(page, t('create.customTime.opens'), '2099-07-18T21:00');
@@ -103,20 +92,20 @@ test('Create, step 2 with 30 tasks', async ({ api, openPhone }) => {
 
 for (const [suffix, name] of [
     ['', 'Lena & Jonas'],
-    ['-long-name', LONGEST_NAME],
+    ['-long-name', LONGEST_EVENT_NAME],
 ] as const) {
     test(`Share ${name}`, async ({ api, openPhone }) => {
         const { page } = await openPhone(await api.createUser('Lena'));
         await openTaskStep(page, name);
-        await getButton(page, t('create.tasks.addMix')).click();
-        await getButton(page, t('create.submit')).click();
+        await pressButton(page, t('create.tasks.addMix'));
+        await pressButton(page, t('create.submit'));
         await expect(page.getByRole('img', { name: t('invitations.qrCode') })).toBeVisible();
         await captureScreen(page, `share${suffix}`);
 
-        await getButton(page, t('invitations.copyCode')).click();
+        await pressButton(page, t('invitations.copyCode'));
         await captureScreen(page, `share-copied${suffix}`);
 
-        await getButton(page, t('invitations.reset.action')).click();
+        await pressButton(page, t('invitations.reset.action'));
         await captureScreen(page, `share-reset${suffix}`);
     });
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { DAY_MS, HOUR_MS } from '../../src/utils/duration';
-import { captureScreen, expect, t, test } from '../support';
+import { captureScreen, expect, openEventSettings, t, test } from '../support';
 
 function createTasks(startsAt: number) {
     const opensAt = new Date(startsAt + 3 * HOUR_MS).toISOString();
@@ -10,9 +10,7 @@ function createTasks(startsAt: number) {
 }
 
 async function openSettingsRow(page: Page, rowTitle: string) {
-    await page.getByRole('button', { name: /Lena & Jonas/ }).click();
-    await page.getByRole('button', { name: t('event.menu') }).click();
-    await page.getByRole('button', { name: t('event.settings') }).click();
+    await openEventSettings(page, { name: 'Lena & Jonas' });
     await page.getByRole('button', { name: new RegExp(`^${rowTitle}`) }).click();
 }
 

@@ -1,33 +1,17 @@
 import { HOUR_MS } from '../../src/utils/duration';
-import { captureScreen, expect, t, test } from '../support';
+import { captureScreen, expect, openEvent, pressButton, pressStars, selectTab, t, test } from '../support';
+import { LONGEST_NICKNAME, LONGEST_TASK_TITLE } from './names';
 
-const LONGEST_TASK_TITLE = 'Die Trauzeugen beim verzweifelten Versuch, die Hochzeitstorte heil hereinzutragen'.slice(
-    0,
-    80,
-);
-const LONGEST_NICKNAME = 'Maximiliane-Wilhelmine M';
 const TASKS = [{ title: 'Happy tears' }, { title: 'The first dance' }, { title: LONGEST_TASK_TITLE }];
 const PHOTO_LIST_URL = /\/events\/[^/]+\/photos/;
-
-function pressButton(page, key) {
-    return page.getByRole('button', { name: t(key), exact: true }).click();
-}
-
-function pressStars(page, count) {
-    return page.getByRole('radio', { name: t('ratings.starCount', { count }) }).click();
-}
 
 function getPhotoButton(page, author) {
     return page.getByRole('button', { name: t('photos.photoLabel', { author }) }).first();
 }
 
-async function selectGalleryTab(page) {
-    await page.getByRole('tab', { name: t('event.tabs.gallery') }).click();
-}
-
-async function openEvent(openPhone, user, eventName) {
+async function launchIntoEvent(openPhone, user, eventName) {
     const phone = await openPhone({ token: user.token });
-    await phone.page.getByText(eventName).click();
+    await openEvent(phone.page, { name: eventName });
     return phone;
 }
 
@@ -51,11 +35,11 @@ async function createEventWithPhotos(api) {
 
 test('gallery', async ({ api, openPhone }) => {
     const jil = (await api.getLogins()).find(({ nickname }) => nickname === 'Jil');
-    const { page } = await openEvent(openPhone, jil, 'Lena & Jonas');
+    const { page } = await launchIntoEvent(openPhone, jil, 'Lena & Jonas');
     await expect(page.getByText(t('ratings.ratePhotos'))).toBeVisible();
     await captureScreen(page, 'rate-photos-card');
 
-    await selectGalleryTab(page);
+    await selectTab(page, 'gallery');
     await expect(page.getByTestId('photo-grid').getByRole('button').first()).toBeVisible();
     await captureScreen(page, 'gallery');
     await page.getByRole('radio').nth(2).click();
@@ -66,10 +50,10 @@ test('gallery', async ({ api, openPhone }) => {
 test('gallery without photos', async ({ api, openPhone }) => {
     const host = await api.createUser('Lena');
     const event = await api.createEvent(host, { tasks: TASKS });
-    const phone = await openEvent(openPhone, host, event.name);
+    const phone = await launchIntoEvent(openPhone, host, event.name);
     const { page } = phone;
 
-    await selectGalleryTab(page);
+    await selectTab(page, 'gallery');
     await expect(page.getByText(t('photos.empty.live'))).toBeVisible();
     await captureScreen(page, 'gallery-empty');
     await page.getByRole('radio').nth(3).click();
@@ -90,8 +74,8 @@ test('gallery while paging, with new photos', async ({ api, openPhone }) => {
     for (let index = 0; index < 63; index++) {
         await api.uploadPhoto(await api.createGuest('Guest', event), event.tasks[0], jpegs[index % jpegs.length]);
     }
-    const { page } = await openEvent(openPhone, host, event.name);
-    await selectGalleryTab(page);
+    const { page } = await launchIntoEvent(openPhone, host, event.name);
+    await selectTab(page, 'gallery');
     const grid = page.getByTestId('photo-grid');
     await expect(grid.getByRole('button').first()).toBeVisible();
 
@@ -101,7 +85,7 @@ test('gallery while paging, with new photos', async ({ api, openPhone }) => {
     await api.uploadPhoto(await api.createGuest('Marie', event), event.tasks[0], jpegs[3]);
     await expect(page.getByText(t('photos.newPhotos'))).toBeVisible({ timeout: 25_000 });
     await captureScreen(page, 'gallery-new-photos');
-    await pressButton(page, 'photos.newPhotos');
+    await pressButton(page, t('photos.newPhotos'));
     await expect(getPhotoButton(page, 'Marie')).toBeInViewport();
 });
 
@@ -110,9 +94,9 @@ test('a photo that fails to load', async ({ api, openPhone }) => {
     const tomsPhoto = (await api.listPhotos(jil, event)).find(({ authorName }) => authorName === 'Tom');
     const { page } = await openPhone({ token: jil.token });
     await page.route(new RegExp(`/media/.*${tomsPhoto.id}`), (route) => route.abort());
-    await page.getByText(event.name).click();
+    await openEvent(page, event);
 
-    await selectGalleryTab(page);
+    await selectTab(page, 'gallery');
     await expect(getPhotoButton(page, 'Tom').getByTestId('photo-load-failure')).toBeVisible();
     await captureScreen(page, 'gallery-photo-failed');
     await getPhotoButton(page, 'Tom').click();
@@ -122,9 +106,9 @@ test('a photo that fails to load', async ({ api, openPhone }) => {
 
 test('viewer', async ({ api, openPhone }) => {
     const { event, jil } = await createEventWithPhotos(api);
-    const phone = await openEvent(openPhone, jil, event.name);
+    const phone = await launchIntoEvent(openPhone, jil, event.name);
     const { page } = phone;
-    await selectGalleryTab(page);
+    await selectTab(page, 'gallery');
 
     await getPhotoButton(page, LONGEST_NICKNAME).click();
     await captureScreen(page, 'viewer-unrated');
@@ -138,9 +122,9 @@ test('viewer', async ({ api, openPhone }) => {
     await phone.swipe('right');
 
     await phone.denyPermission('photoLibrary');
-    await pressButton(page, 'photos.viewer.download');
+    await pressButton(page, t('photos.viewer.download'));
     await captureScreen(page, 'viewer-library-denied');
-    await pressButton(page, 'common.cancel');
+    await pressButton(page, t('common.cancel'));
     await phone.setPermission('photoLibrary', 'granted');
     await phone.setOffline(true);
     await captureScreen(page, 'viewer-offline');
@@ -148,20 +132,20 @@ test('viewer', async ({ api, openPhone }) => {
 
     await page.getByRole('img', { name: t('photos.photoLabel', { author: 'Tom' }) }).dblclick({ delay: 30 });
     await captureScreen(page, 'viewer-zoomed');
-    await pressButton(page, 'photos.viewer.download');
+    await pressButton(page, t('photos.viewer.download'));
     await expect(page.getByText(t('photos.viewer.saved'))).toBeVisible();
     await captureScreen(page, 'viewer-saved');
 });
 
 test('viewer menu of the host', async ({ api, openPhone }) => {
     const { event, host } = await createEventWithPhotos(api);
-    const { page } = await openEvent(openPhone, host, event.name);
-    await selectGalleryTab(page);
+    const { page } = await launchIntoEvent(openPhone, host, event.name);
+    await selectTab(page, 'gallery');
     await getPhotoButton(page, LONGEST_NICKNAME).click();
 
-    await pressButton(page, 'photos.viewer.menu');
+    await pressButton(page, t('photos.viewer.menu'));
     await captureScreen(page, 'viewer-menu');
-    await pressButton(page, 'photos.viewer.remove');
+    await pressButton(page, t('photos.viewer.remove'));
     await expect(page.getByText(t('photos.viewer.removeTitle'))).toBeVisible();
     await captureScreen(page, 'viewer-remove');
 });
@@ -170,10 +154,10 @@ test('gallery and viewer after the end', async ({ api, openPhone }) => {
     await api.setClock(Date.now() - 6 * HOUR_MS);
     const { event, jil } = await createEventWithPhotos(api);
     await api.setClock(Date.now());
-    const { page } = await openEvent(openPhone, jil, event.name);
-    await pressButton(page, 'winners.reveal.skip');
+    const { page } = await launchIntoEvent(openPhone, jil, event.name);
+    await pressButton(page, t('winners.reveal.skip'));
 
-    await selectGalleryTab(page);
+    await selectTab(page, 'gallery');
     await expect(getPhotoButton(page, 'Marie')).toBeVisible();
     await captureScreen(page, 'gallery-ended');
     await getPhotoButton(page, 'Marie').click();
@@ -182,13 +166,13 @@ test('gallery and viewer after the end', async ({ api, openPhone }) => {
 
 test('rating queue', async ({ api, openPhone }) => {
     const { event, host } = await createEventWithPhotos(api);
-    const { page } = await openEvent(openPhone, host, event.name);
+    const { page } = await launchIntoEvent(openPhone, host, event.name);
     await page.getByText(t('ratings.ratePhotos')).click();
 
     async function expectPosition(position) {
         await expect(page.getByText(t('photos.viewer.position', { position, total: 4 }))).toBeVisible();
     }
-    await pressButton(page, 'ratings.queue.skip');
+    await pressButton(page, t('ratings.queue.skip'));
     await expectPosition(2);
     await captureScreen(page, 'rating-queue');
     for (const position of [2, 3, 4]) {
@@ -197,7 +181,7 @@ test('rating queue', async ({ api, openPhone }) => {
     }
     await expect(page.getByText(t('ratings.queue.skippedTitle'))).toBeVisible();
     await captureScreen(page, 'rating-queue-skipped');
-    await pressButton(page, 'ratings.queue.rateSkipped');
+    await pressButton(page, t('ratings.queue.rateSkipped'));
     await pressStars(page, 4);
     await expect(page.getByText(t('ratings.queue.finishedTitle'))).toBeVisible();
     await captureScreen(page, 'rating-queue-finished');
@@ -206,7 +190,7 @@ test('rating queue', async ({ api, openPhone }) => {
 test('rating queue when the event ends', async ({ api, openPhone }) => {
     await api.setClock(Date.now() - 6 * HOUR_MS);
     const { event, host } = await createEventWithPhotos(api);
-    const { page } = await openEvent(openPhone, host, event.name);
+    const { page } = await launchIntoEvent(openPhone, host, event.name);
     await page.getByText(t('ratings.ratePhotos')).click();
     await expect(page.getByRole('radiogroup', { name: t('ratings.controlLabel') })).toBeVisible();
 

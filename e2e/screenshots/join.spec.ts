@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import { toBuffer } from 'qrcode';
 
-import { captureScreen, expect, t, test } from '../support';
+import { captureScreen, expect, getCodeField, t, test } from '../support';
 
 const DEV_FAILED_JOIN_LIMIT = 100;
 
 async function openJoinScreen(page: Page) {
     await page.getByRole('button', { name: t('home.joinEvent') }).click();
-    return page.getByRole('textbox', { name: t('join.codeLabel') });
+    return getCodeField(page);
 }
 
 test('Join', async ({ api, openPhone }) => {

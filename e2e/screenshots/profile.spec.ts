@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../src/utils/duration';
-import { captureScreen, expect, t, test } from '../support';
-import { closeSheet, EVENT_NAME, GUEST_NAME, pressButton } from './hostFixtures';
+import { captureScreen, closeSheet, expect, pressButton, t, test } from '../support';
+import { EVENT_NAME, GUEST_NAME } from './names';
 
 test('profile', async ({ api, openPhone }) => {
     const user = await api.createUser(GUEST_NAME);

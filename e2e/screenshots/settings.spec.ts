@@ -1,8 +1,18 @@
 import type { Route } from '@playwright/test';
 
 import { DAY_MS } from '../../src/utils/duration';
-import { captureScreen, expect, t, test } from '../support';
-import { closeSheet, EVENT_NAME, GUEST_NAME, openEventSettings, pressButton } from './hostFixtures';
+import {
+    captureScreen,
+    closeSheet,
+    expect,
+    getButton,
+    getRow,
+    openEventSettings,
+    pressButton,
+    t,
+    test,
+} from '../support';
+import { EVENT_NAME, GUEST_NAME } from './names';
 
 const OTHER_GUEST_NAMES = ['Ben', 'Clara', 'Deniz', 'Emil', 'José', 'Marie', 'Oma Gerda', 'Paul', 'Sophie', 'Zoë'];
 
@@ -22,16 +32,18 @@ test('event settings, guest list and reported photos', async ({ api, openPhone }
     }
     const { page } = await openPhone({ token: host.token });
 
-    await openEventSettings(page);
+    await openEventSettings(page, { name: EVENT_NAME });
     await captureScreen(page, 'settings-live');
     await pressButton(page, t('settings.deleteEvent.action'));
     await captureScreen(page, 'settings-delete-event');
     await closeSheet(page);
 
-    await pressButton(page, t('moderation.reportedPhotos.title'));
+    await getRow(page, t('moderation.reportedPhotos.title')).click();
     await expect(page.getByText(t('moderation.reasons.i_am_in_photo'))).toBeVisible();
     await captureScreen(page, 'reported-photos');
-    await pressButton(page, t('moderation.reportedPhotos.removeLabel', { name: GUEST_NAME }));
+    await getButton(page, t('moderation.reportedPhotos.removeLabel', { name: GUEST_NAME }))
+        .first()
+        .click();
     await captureScreen(page, 'reported-photos-remove');
     await closeSheet(page);
     await pressButton(page, t('common.back'));
@@ -52,7 +64,7 @@ test('guest list while loading, after an error and offline', async ({ api, openP
     await api.createGuest(GUEST_NAME, await api.createEvent(host, { name: EVENT_NAME }));
     const phone = await openPhone({ token: host.token });
     const { page } = phone;
-    await openEventSettings(page);
+    await openEventSettings(page, { name: EVENT_NAME });
     await expect(page.getByText(GUEST_NAME)).toBeVisible();
     const heldRequest = new Promise<Route>(
         (resolve) => void page.route('**/memberships?limit=100', resolve, { times: 1 }),
@@ -74,9 +86,9 @@ test('event settings before the start', async ({ api, openPhone }) => {
     await api.createEvent(host, { name: EVENT_NAME, startsAt: Date.now() + 7 * DAY_MS });
     const { page } = await openPhone({ token: host.token });
 
-    await openEventSettings(page);
+    await openEventSettings(page, { name: EVENT_NAME });
     await captureScreen(page, 'settings-upcoming');
-    await pressButton(page, t('moderation.reportedPhotos.title'));
+    await getRow(page, t('moderation.reportedPhotos.title')).click();
     await expect(page.getByText(t('moderation.reportedPhotos.emptyTitle'))).toBeVisible();
     await captureScreen(page, 'reported-photos-empty');
 });

@@ -1,25 +1,23 @@
-import type { Page } from '@playwright/test';
-
 import type { Schemas } from '../../src/api/types';
 import { HOUR_MS, MINUTE_MS } from '../../src/utils/duration';
-import { captureScreen, expect, t, test, type Phone, type TestApi } from '../support';
+import {
+    captureScreen,
+    expect,
+    getButton,
+    getRow,
+    openEvent,
+    pressButton,
+    t,
+    takePhoto,
+    test,
+    type Phone,
+    type TestApi,
+} from '../support';
 import { screenshotLocale, screenshotWidth } from '../support/variant';
+import { LONGEST_TASK_TITLE } from './names';
 
 const UPLOAD_URL = '**/tasks/*/photos';
-const EVENT_NAME = 'Lena & Jonas';
-const LONGEST_TITLE = 'Die Hochzeitsgesellschaft beim mitternächtlichen Wunderkerzenspalier im Innenhof';
-
-function getButton(page: Page, name: string) {
-    return page.getByRole('button', { name, exact: true });
-}
-
-function getTaskRow(page: Page, title: string) {
-    return page.getByRole('button').filter({ hasText: title });
-}
-
-async function openEvent(page: Page) {
-    await page.getByRole('button', { name: EVENT_NAME }).click();
-}
+const EVENT = { name: 'Lena & Jonas' };
 
 /** Returns one task for each entry of `windows`, which holds minutes from now. The narrowest phone gets the longest title. */
 async function createTasks(api: TestApi, windows: ([number, number] | null)[]): Promise<Schemas['TaskInput'][]> {
@@ -31,7 +29,8 @@ async function createTasks(api: TestApi, windows: ([number, number] | null)[]): 
     return windows.map((window, index) => {
         const template = data?.items.filter(({ category }) => category === categories[index % 3])[index];
         const [opensAt, closesAt] = window?.map((minutes) => new Date(now + minutes * MINUTE_MS).toISOString()) ?? [];
-        const title = index === 0 && screenshotWidth === 320 ? LONGEST_TITLE : (template?.title ?? LONGEST_TITLE);
+        const title =
+            index === 0 && screenshotWidth === 320 ? LONGEST_TASK_TITLE : (template?.title ?? LONGEST_TASK_TITLE);
         return { title, hint: template?.hint, templateId: template?.id, opensAt, closesAt };
     });
 }
@@ -40,7 +39,7 @@ async function createTasks(api: TestApi, windows: ([number, number] | null)[]): 
 async function createLiveEvent(api: TestApi) {
     const tasks = await createTasks(api, [[-42, 48], null, null, null, [137, 200], [-55, -5]]);
     const host = await api.createUser('Lena');
-    const event = await api.createEvent(host, { name: EVENT_NAME, tasks });
+    const event = await api.createEvent(host, { ...EVENT, tasks });
     const guest = await api.createGuest('Jil', event);
     const [closingTask, submittedTask, openTask, emptyTask, upcomingTask, closedTask] = event.tasks;
     if (!closingTask || !submittedTask || !openTask || !emptyTask || !upcomingTask || !closedTask) {
@@ -60,39 +59,37 @@ async function createLiveEvent(api: TestApi) {
     return { guest, closingTask, submittedTask, openTask, emptyTask, upcomingTask, closedTask };
 }
 
-async function takePhoto(phone: Phone, title: string, image: Buffer) {
+async function photographImage(phone: Phone, title: string, image: Buffer) {
     await phone.showToCamera(image);
-    await getButton(phone.page, t('tasks.takePhotoFor', { title })).click();
-    await getButton(phone.page, t('tasks.takePhoto')).click();
-    await getButton(phone.page, t('tasks.camera.usePhoto')).click();
+    await takePhoto(phone.page, title);
 }
 
 test('tasks and task detail', async ({ api, openPhone }) => {
     const { guest, closingTask, submittedTask, emptyTask, upcomingTask, closedTask } = await createLiveEvent(api);
     const phone = await openPhone({ token: guest.token });
     const { page } = phone;
-    await openEvent(page);
-    await expect(getTaskRow(page, closingTask.title)).toBeVisible();
+    await openEvent(page, EVENT);
+    await expect(getRow(page, closingTask.title)).toBeVisible();
     await captureScreen(page, 'tasks');
-    await getTaskRow(page, closedTask.title).scrollIntoViewIfNeeded();
+    await getRow(page, closedTask.title).scrollIntoViewIfNeeded();
     await captureScreen(page, 'tasks-scrolled');
 
     const tasksByState = { open: closingTask, empty: emptyTask, upcoming: upcomingTask, closed: closedTask };
     for (const [state, task] of Object.entries(tasksByState)) {
-        await getTaskRow(page, task.title).click();
+        await getRow(page, task.title).click();
         await captureScreen(page, `task-${state}`);
-        await getButton(page, t('common.back')).click();
+        await pressButton(page, t('common.back'));
     }
 
-    await getTaskRow(page, submittedTask.title).click();
+    await getRow(page, submittedTask.title).click();
     await captureScreen(page, 'task-submitted');
-    await getButton(page, t('common.delete')).click();
+    await pressButton(page, t('common.delete'));
     await captureScreen(page, 'task-delete');
-    await getButton(page, t('common.cancel')).click();
-    await getButton(page, t('tasks.replace')).click();
+    await pressButton(page, t('common.cancel'));
+    await pressButton(page, t('tasks.replace'));
     await captureScreen(page, 'task-replace');
     await phone.denyPermission('camera');
-    await getButton(page, t('tasks.takePhoto')).click();
+    await pressButton(page, t('tasks.takePhoto'));
     await expect(page.getByText(t('tasks.cameraDeniedTitle'))).toBeVisible();
     await captureScreen(page, 'task-camera-denied');
 });
@@ -100,10 +97,10 @@ test('tasks and task detail', async ({ api, openPhone }) => {
 test('tasks before the start', async ({ api, openPhone }) => {
     const host = await api.createUser('Lena');
     const tasks = await createTasks(api, [null, null, null, null]);
-    await api.createEvent(host, { name: EVENT_NAME, tasks, startsAt: Date.now() + 2.3 * HOUR_MS });
+    await api.createEvent(host, { ...EVENT, tasks, startsAt: Date.now() + 2.3 * HOUR_MS });
     const { page } = await openPhone({ token: host.token });
 
-    await openEvent(page);
+    await openEvent(page, EVENT);
 
     await expect(page.getByText(t('tasks.startsIn'))).toBeVisible();
     await captureScreen(page, 'tasks-before-start');
@@ -117,7 +114,7 @@ test('tasks all done', async ({ api, openPhone }) => {
     }
     const { page } = await openPhone({ token: host.token });
 
-    await openEvent(page);
+    await openEvent(page, EVENT);
 
     await expect(page.getByText(t('tasks.allDoneTitle'))).toBeVisible();
     await captureScreen(page, 'tasks-all-done');
@@ -129,15 +126,15 @@ test('camera', async ({ api, openPhone }) => {
     const phone = await openPhone({ token: host.token });
     const { page } = phone;
     await phone.showToCamera(await api.getSeedPhoto(2));
-    await openEvent(page);
+    await openEvent(page, EVENT);
 
     await page.getByRole('button', { name: t('tasks.takePhotoFor', { title: '' }) }).click();
     await captureScreen(page, 'camera');
-    await getButton(page, t('tasks.takePhoto')).click();
+    await pressButton(page, t('tasks.takePhoto'));
     await expect(getButton(page, t('tasks.camera.usePhoto'))).toBeVisible();
     await captureScreen(page, 'camera-review');
     await phone.setDiskFull(true);
-    await getButton(page, t('tasks.camera.usePhoto')).click();
+    await pressButton(page, t('tasks.camera.usePhoto'));
     await captureScreen(page, 'camera-disk-full');
 });
 
@@ -146,15 +143,15 @@ test('a photo being uploaded', async ({ api, openPhone }) => {
     const phone = await openPhone({ token: guest.token });
     const { page } = phone;
     const devTools = await page.context().newCDPSession(page);
-    await openEvent(page);
+    await openEvent(page, EVENT);
     await devTools.send('Network.enable');
     const conditions = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: 15_000 };
     await devTools.send('Network.emulateNetworkConditions', conditions);
 
-    await takePhoto(phone, openTask.title, await api.getSeedPhoto(0));
-    await getTaskRow(page, openTask.title).scrollIntoViewIfNeeded();
+    await photographImage(phone, openTask.title, await api.getSeedPhoto(0));
+    await getRow(page, openTask.title).scrollIntoViewIfNeeded();
     await captureScreen(page, 'tasks-uploading');
-    await getTaskRow(page, openTask.title).click();
+    await getRow(page, openTask.title).click();
     await captureScreen(page, 'task-uploading');
 });
 
@@ -163,8 +160,8 @@ test('a photo being prepared', async ({ api, openPhone }) => {
     await api.createEvent(host, { tasks: [{ title: 'Sparklers' }] });
     const phone = await openPhone({ token: host.token });
     const { page } = phone;
-    await openEvent(page);
-    await getTaskRow(page, 'Sparklers').click();
+    await openEvent(page, EVENT);
+    await getRow(page, 'Sparklers').click();
     // The preview's resizer waits for this call.
     await page.evaluate(() => void (window.createImageBitmap = () => new Promise(() => {})));
 
@@ -178,7 +175,7 @@ test('uploads that have not arrived', async ({ api, openPhone }) => {
     const { guest, closingTask, openTask, emptyTask } = await createLiveEvent(api);
     const phone = await openPhone({ token: guest.token });
     const { page } = phone;
-    await openEvent(page);
+    await openEvent(page, EVENT);
 
     await page.route(UPLOAD_URL, (route) =>
         route.fulfill({
@@ -191,22 +188,22 @@ test('uploads that have not arrived', async ({ api, openPhone }) => {
             },
         }),
     );
-    await takePhoto(phone, emptyTask.title, await api.getSeedPhoto(5));
-    await expect(getTaskRow(page, emptyTask.title)).toContainText(t('uploads.phases.refused'));
+    await photographImage(phone, emptyTask.title, await api.getSeedPhoto(5));
+    await expect(getRow(page, emptyTask.title)).toContainText(t('uploads.phases.refused'));
     await page.unroute(UPLOAD_URL);
 
     await phone.setOffline(true);
-    await takePhoto(phone, closingTask.title, await api.getSeedPhoto(0));
-    await expect(getTaskRow(page, closingTask.title)).toContainText(t('uploads.phases.offline'));
+    await photographImage(phone, closingTask.title, await api.getSeedPhoto(0));
+    await expect(getRow(page, closingTask.title)).toContainText(t('uploads.phases.offline'));
     await page.evaluate(() => void (window.createImageBitmap = () => Promise.reject(new Error('Cannot decode'))));
-    await takePhoto(phone, openTask.title, await api.getSeedPhoto(7));
-    await expect(getTaskRow(page, openTask.title)).toContainText(t('uploads.phases.failed'));
+    await photographImage(phone, openTask.title, await api.getSeedPhoto(7));
+    await expect(getRow(page, openTask.title)).toContainText(t('uploads.phases.failed'));
     await captureScreen(page, 'tasks-upload-problems');
 
     for (const [state, task] of Object.entries({ waiting: closingTask, failed: openTask, refused: emptyTask })) {
-        await getTaskRow(page, task.title).click();
+        await getRow(page, task.title).click();
         await captureScreen(page, `task-${state}`);
-        await getButton(page, t('common.back')).click();
+        await pressButton(page, t('common.back'));
     }
 
     await page.getByRole('button', { name: t('uploads.notice.failed', { count: 2 }) }).click();

@@ -1,5 +1,6 @@
 import { DAY_MS } from '../../src/utils/duration';
-import { captureScreen, expect, t, test } from '../support';
+import { captureScreen, expect, signUp, t, test } from '../support';
+import { LONGEST_EVENT_NAME, LONGEST_NICKNAME } from './names';
 
 test('Welcome', async ({ api, openPhone }) => {
     const { page } = await openPhone();
@@ -52,8 +53,8 @@ test('Home with events in every status', async ({ api, openPhone }) => {
 });
 
 test('Home with the longest names and no photo', async ({ api, openPhone }) => {
-    const host = await api.createUser('Maximiliane Wittgenstein');
-    const name = 'Goldene Hochzeit von Annemarie und Hans-Joachim Müller-Wolff';
+    const host = await api.createUser(LONGEST_NICKNAME);
+    const name = LONGEST_EVENT_NAME;
     const tasks = Array.from({ length: 30 }, (_, index) => ({ title: `Task ${index + 1}` }));
     const startsAt = Date.now() + 3 * DAY_MS;
     await api.createEvent(host, { name, tasks });
@@ -82,8 +83,7 @@ test('Home with a pending upload', async ({ api, openPhone }) => {
 test('Home while loading and after an error', async ({ api, openPhone }) => {
     const phone = await openPhone();
     await phone.page.route(`${api.baseUrl}/events?*`, () => undefined);
-    await phone.page.getByRole('textbox').fill('Jil');
-    await phone.page.getByRole('button', { name: t('common.continue') }).click();
+    await signUp(phone.page, 'Jil');
     await expect(phone.page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
     await captureScreen(phone.page, 'home-loading');
 

@@ -1,30 +1,23 @@
 import { HOUR_MS } from '../../src/utils/duration';
-import { captureScreen, expect, t, test } from '../support';
-
-const LONGEST_EVENT_NAME = 'Goldene Hochzeit von Hannelore und Friedrich-Wilhelm in Köln';
-const LONGEST_TASK_TITLE = 'Die Trauzeugen beim verzweifelten Versuch, die Hochzeitstorte heil hereinzuholen';
-const LONGEST_NICKNAME = 'Maximiliane-Wilhelmine M';
+import { captureScreen, expect, openEvent, pressButton, selectTab, t, test } from '../support';
+import { LONGEST_EVENT_NAME, LONGEST_NICKNAME, LONGEST_TASK_TITLE } from './names';
 
 async function openSeededEvent(api, openPhone, eventName) {
     const login = (await api.getLogins()).find(({ nickname }) => nickname === 'Jil');
     const phone = await openPhone({ token: login.token });
-    await phone.page.getByText(eventName).click();
+    await openEvent(phone.page, { name: eventName });
     return phone;
-}
-
-function pressButton(page, key) {
-    return page.getByRole('button', { name: t(key), exact: true }).click();
 }
 
 test('countdown', async ({ api, openPhone }) => {
     const { page } = await openSeededEvent(api, openPhone, 'Lena & Jonas');
 
-    await page.getByRole('tab', { name: t('event.tabs.winners') }).click();
+    await selectTab(page, 'winners');
     await captureScreen(page, 'winners-countdown');
-    await pressButton(page, 'winners.rules.title');
+    await pressButton(page, t('winners.rules.title'));
     await captureScreen(page, 'winners-rules');
-    await pressButton(page, 'winners.rules.confirm');
-    await pressButton(page, 'event.menu');
+    await pressButton(page, t('winners.rules.confirm'));
+    await pressButton(page, t('event.menu'));
     await captureScreen(page, 'event-menu');
 });
 
@@ -35,7 +28,7 @@ test('reveal and results', async ({ api, openPhone }) => {
     await captureScreen(page, 'reveal-task');
     await expect(page.getByRole('button', { name: t('winners.reveal.next') })).toBeVisible();
     await captureScreen(page, 'reveal-winner');
-    await pressButton(page, 'winners.reveal.skip');
+    await pressButton(page, t('winners.reveal.skip'));
     await captureScreen(page, 'winners-results');
     await page.getByRole('button', { name: t('winners.rules.title') }).scrollIntoViewIfNeeded();
     await captureScreen(page, 'winners-no-winner-and-leaderboard');
@@ -60,7 +53,7 @@ test('longest names and a removed winner', async ({ api, openPhone }) => {
     await page.getByText(LONGEST_EVENT_NAME).click();
     await expect(page.getByRole('button', { name: t('winners.reveal.finish') })).toBeVisible();
     await captureScreen(page, 'reveal-longest-names');
-    await pressButton(page, 'winners.reveal.finish');
+    await pressButton(page, t('winners.reveal.finish'));
     await captureScreen(page, 'winners-longest-names');
     await page.getByRole('button', { name: t('winners.rules.title') }).scrollIntoViewIfNeeded();
     await captureScreen(page, 'winners-removed');
@@ -69,7 +62,7 @@ test('longest names and a removed winner', async ({ api, openPhone }) => {
 test('download all', async ({ api, openPhone }) => {
     const phone = await openSeededEvent(api, openPhone, /Opa.s 80th/);
     const { page } = phone;
-    await pressButton(page, 'winners.reveal.skip');
+    await pressButton(page, t('winners.reveal.skip'));
     await captureScreen(page, 'event-expiring');
 
     await page.getByText(t('downloads.expiryMessage')).click();
@@ -79,25 +72,25 @@ test('download all', async ({ api, openPhone }) => {
     await phone.setOffline(false);
 
     await page.route('**/archive*', () => {});
-    await pressButton(page, 'downloads.downloadArchive');
+    await pressButton(page, t('downloads.downloadArchive'));
     await captureScreen(page, 'download-archive');
-    await pressButton(page, 'common.cancel');
+    await pressButton(page, t('common.cancel'));
 
     let requestCount = 0;
     await page.route('**/media/**', (route) => (++requestCount <= 3 ? route.continue() : undefined));
-    await pressButton(page, 'downloads.saveToPhone');
+    await pressButton(page, t('downloads.saveToPhone'));
     await expect.poll(() => requestCount).toBe(4);
     await captureScreen(page, 'download-progress');
-    await pressButton(page, 'common.cancel');
+    await pressButton(page, t('common.cancel'));
     await captureScreen(page, 'download-cancelled');
 
     await page.route('**/media/**', (route) => route.abort());
-    await pressButton(page, 'downloads.resume');
+    await pressButton(page, t('downloads.resume'));
     await expect(page.getByText(t('downloads.failedTitle'))).toBeVisible();
     await captureScreen(page, 'download-failed');
 
     await page.unrouteAll({ behavior: 'ignoreErrors' });
-    await pressButton(page, 'common.retry');
+    await pressButton(page, t('common.retry'));
     await expect(page.getByText(t('downloads.doneTitle'))).toBeVisible();
     await captureScreen(page, 'download-done');
 });

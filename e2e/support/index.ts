@@ -1,5 +1,6 @@
 export { expect } from '@playwright/test';
 
+export * from './actions';
 export { test } from './fixtures';
 export { createJpeg } from './images';
 export type { Phone } from './Phone';
