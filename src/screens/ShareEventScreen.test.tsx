@@ -49,8 +49,8 @@ test('a confirmed reset shows the new code', async () => {
     await pressButton('Create new code');
 
     await screen.findByText('The new code is ready');
+    expect(await screen.findByText(event.joinCode)).toBeOnTheScreen();
     expect(screen.queryByText('K7P2QX')).toBeNull();
-    expect(screen.getByText(event.joinCode)).toBeOnTheScreen();
 });
 
 test('a guest cannot reset the code', async () => {
