@@ -22,7 +22,7 @@ function getQueueOrder({ photos }) {
     return [...photos].reverse();
 }
 
-describe('the way in', () => {
+describe('the entry points', () => {
     test('the Tasks tab says how many photos are waiting', async () => {
         await createGalleryFixture(12).openEvent();
 

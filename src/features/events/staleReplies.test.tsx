@@ -98,6 +98,7 @@ describe('a late reply of the gallery', () => {
         await pressButton('Hide photos');
         await advanceAppTime(REPLY_DELAY_MS);
         await pressButton('Close');
+        await advanceAppTime(SECOND_MS);
 
         expect(getCellLabels()).toEqual(['Photo by Guest 2']);
     });

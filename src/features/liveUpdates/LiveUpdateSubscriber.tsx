@@ -37,7 +37,7 @@ export function LiveUpdateSubscriber() {
         () => new RefreshScheduler((scope, changes) => refreshScope(queryClient, scope, changes)),
     );
 
-    // Photos gain their averages and crowns. Every phone gets here in the same second, so the scheduler spreads them out.
+    // Photos gain their averages and crowns. All phones do this in the same second, so it needs the scheduler's jitter.
     useEventEndListener((eventId) => scheduler.addChanges(eventId, ALL_CHANGES));
 
     const handleMessage = useEffectEvent((message: LiveMessage) => {
@@ -56,7 +56,7 @@ export function LiveUpdateSubscriber() {
         }
     });
 
-    const catchUp = useEffectEvent(() => {
+    const scheduleFullRefresh = useEffectEvent(() => {
         const eventIds = queryClient.getQueryData<Event[]>(EVENT_LIST_KEY)?.map(({ id }) => id) ?? [];
         [EVENT_LIST_SCOPE, ...eventIds].forEach((scope) => scheduler.addChanges(scope, ALL_CHANGES));
     });
@@ -87,12 +87,12 @@ export function LiveUpdateSubscriber() {
             return undefined;
         }
         if (hasConnected.current) {
-            catchUp();
+            scheduleFullRefresh();
         }
         hasConnected.current = true;
         return liveUpdates.connect(token, {
             onMessage: (message) => handleMessage(message),
-            onReconnect: () => catchUp(),
+            onReconnect: () => scheduleFullRefresh(),
         });
     }, [isActive, token, liveUpdates]);
 

@@ -12,7 +12,7 @@ export type ReportReason = Schemas['ReportReason'];
 
 const BLOCKS_KEY = ['blocks'] as const;
 
-/** The rating queue, the cover photo and the results depend on what a member has hidden, and no live update announces it. */
+/** The rating queue, the cover photo and the results omit hidden photos, and no live update announces that. */
 function refreshEventScope(queryClient: QueryClient, eventId: string) {
     void queryClient.invalidateQueries({ queryKey: getEventScopeKey(eventId) });
 }

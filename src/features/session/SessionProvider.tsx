@@ -42,7 +42,7 @@ function createSession(services: AppServices, token: string | null, setToken: St
         hasEnded = true;
         setToken(null);
         removeAllEventStates(services.keyValueStorage);
-        // The session is over even if a step fails. A token that stays gets a 401 at the next launch, which repeats them.
+        // A failed step does not keep the session. An undeleted token gets another 401 at the next launch.
         await Promise.allSettled([
             services.tokenStorage.deleteToken(),
             services.imageCache.clear(),

@@ -5,7 +5,7 @@ import { getTaskState } from './taskState';
 const NOW = Date.parse('2027-07-17T20:00Z');
 
 function createTask(title: string, opensAt: string, closesAt: string) {
-    return { title, opensAt: `2027-07-17T${opensAt}Z`, closesAt: `2027-07-17T${closesAt}Z` } as Task;
+    return { title, opensAt: `2027-07-17T${opensAt}Z`, closesAt: `2027-07-17T${closesAt}Z` };
 }
 
 function getTitles(tasks: Task[], doneTitle?: string) {

@@ -12,7 +12,7 @@ const queuedEntry = markResized(
 );
 
 function createTask(fields: Partial<Task> = {}) {
-    return { title: 'Happy tears', closesAt: CLOSES_AT, state: 'open', ...fields } as Task;
+    return { title: 'Happy tears', closesAt: CLOSES_AT, state: 'open', ...fields };
 }
 
 test('restarting leaves a running request alone', () => {
