@@ -24,3 +24,8 @@ export function normalizeSingleLine(input: string): string {
 export function normalizeParagraph(input: string): string {
     return input.split('\n').map(normalizeSingleLine).join('\n').trim();
 }
+
+/** Returns the length of the longest part of `text` that has no line break opportunity. */
+export function getLongestWordLength(text: string): number {
+    return Math.max(...text.split(/[\s-]/).map(countCodePoints));
+}

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/molecules/Card';
 import { useTranslation } from '../../i18n/useTranslation';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { getLongestWordLength } from '../../utils/text';
 import type { TimeWindow } from '../eventForm/timeWindow';
 import { CustomTimeSwitch } from './CustomTimeSwitch';
 import { CustomWindowFields } from './CustomWindowFields';
@@ -22,6 +23,7 @@ export interface DraftTaskRowProps {
 /** On a narrow screen, with large text or with a long title, the switch goes below the title. */
 const MIN_WIDTH_FOR_ONE_LINE = 370;
 const MAX_TITLE_LENGTH_FOR_ONE_LINE = 32;
+const MAX_WORD_LENGTH_FOR_ONE_LINE = 15;
 
 /** A task of an event that has not been created yet. */
 export function DraftTaskRow({ task, eventWindow, moves, onChange, onEdit, onDelete }: DraftTaskRowProps) {
@@ -29,8 +31,9 @@ export function DraftTaskRow({ task, eventWindow, moves, onChange, onEdit, onDel
     const { width, fontScale } = useWindowDimensions();
     const { title, customWindow } = task;
     const isExpanded = customWindow !== null;
-    const hasTwoLines =
-        isExpanded || width / fontScale < MIN_WIDTH_FOR_ONE_LINE || title.length > MAX_TITLE_LENGTH_FOR_ONE_LINE;
+    const isTitleLong =
+        title.length > MAX_TITLE_LENGTH_FOR_ONE_LINE || getLongestWordLength(title) > MAX_WORD_LENGTH_FOR_ONE_LINE;
+    const hasTwoLines = isExpanded || width / fontScale < MIN_WIDTH_FOR_ONE_LINE || isTitleLong;
 
     return (
         <Card variant='row' accent={isExpanded ? colors.primary : undefined} style={styles.card}>

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/molecules/IconButton';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/types';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { getLongestWordLength } from '../../utils/text';
 import { UploadChip } from '../uploads/UploadChip';
 import { useTaskUploadEntry } from '../uploads/UploadQueueProvider';
 import { getTaskAppearance } from './taskAppearance';
@@ -33,7 +34,7 @@ const CHARACTER_WIDTH = 8.5;
 function useFitsBesideThumbnail(title: string): boolean {
     const { width, fontScale } = useWindowDimensions();
     const maxWordLength = (width - RESERVED_WIDTH) / (CHARACTER_WIDTH * fontScale);
-    return title.split(/[\s-]/).every((word) => word.length <= maxWordLength);
+    return getLongestWordLength(title) <= maxWordLength;
 }
 
 export function TaskRow({ task, state, isHighlighted, onOpenCamera }: TaskRowProps) {

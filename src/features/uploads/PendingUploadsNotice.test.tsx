@@ -60,6 +60,19 @@ test('"Discard" deletes the photo after a confirmation', async () => {
     expect(services.photoFiles.persistedFiles.size).toBe(0);
 });
 
+test('the confirmation of a discard offers to save a waiting photo', async () => {
+    const { services, openEvent, setConnected } = createGuestPhone();
+    await openEvent();
+    await setConnected(false);
+    await takePhoto();
+    await pressButton(/1 photo is waiting to upload/);
+    await pressButton('Discard');
+
+    await pressButton('Save to phone');
+
+    await waitFor(() => expect(services.photoLibrary.savedUris).toHaveLength(1));
+});
+
 test('"Retry" sends a failed photo', async () => {
     const { server, event, openEvent } = createGuestPhone();
     server.setMode({ type: 'refusing', status: 500 }, UPLOAD_REQUEST);

@@ -89,7 +89,7 @@ export const create: Messages['create'] = {
     },
     editTasks: {
         title: 'Aufgaben',
-        listHint: 'Aufgaben lassen sich ändern, bis sie beginnen. Zum Sortieren an den Punkten ziehen.',
+        listHint: 'Bis zu ihrem Beginn sind Aufgaben änderbar. Zum Sortieren an den Punkten ziehen.',
         wholeEvent: 'Ganzes Event',
         locked: 'Schon begonnen',
         ended: 'Das Event ist vorbei. Du kannst die Aufgaben nur noch sortieren.',

@@ -7,7 +7,7 @@ export const invitations: Messages['invitations'] = {
     eventCode: 'Event-Code',
     copyCode: 'Code kopieren',
     codeCopied: 'Code kopiert',
-    advice: 'Am besten treten alle schon vorher bei.\nDann geht auch bei schlechtem Empfang kein Foto verloren.',
+    advice: 'Am besten treten alle schon vorher bei.\nDann geht auch im Funkloch nichts verloren.',
     share: 'Einladung teilen',
     message: 'Mach mit bei der Foto-Challenge zu „%{name}“ mit Knipsfest!\n%{date}\n\nEvent-Code: %{code}\n%{url}',
     printCards: 'Tischkarten drucken',

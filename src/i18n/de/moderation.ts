@@ -27,8 +27,8 @@ export const moderation: Messages['moderation'] = {
         description: 'Die Fotos dieser Gäste siehst du nicht. Sie wissen nichts davon.',
         emptyTitle: 'Niemand ausgeblendet',
         emptyDescription: 'Du willst die Fotos einer Person nicht sehen? Öffne eins davon und blende sie im Menü aus.',
-        undo: 'Einblenden',
-        undoLabel: '%{name} wieder einblenden',
+        undo: 'Zeigen',
+        undoLabel: '%{name} wieder zeigen',
         done: 'Fotos von %{name} sind wieder sichtbar',
     },
     reportedPhotos: {
