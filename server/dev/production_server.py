@@ -28,6 +28,9 @@ def build_environment(database_url: str, storage_directory: Path, secret_key: st
     """Return a complete production environment. It inherits no setting, so nothing reaches a real bucket or mailbox."""
     return {
         **{name: value for name, value in os.environ.items() if name in {"PATH", "HOME"} or name.startswith("PG")},
+        # As in deploy/systemd/knipsfest-api.service.
+        "MALLOC_MMAP_THRESHOLD_": "16777216",
+        "MALLOC_TRIM_THRESHOLD_": "33554432",
         "DATABASE_URL": database_url,
         "STORAGE_DIRECTORY": str(storage_directory),
         "SECRET_KEY": secret_key,

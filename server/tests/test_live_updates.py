@@ -43,8 +43,8 @@ class Socket:
         return [(name, payload) for name, payload in messages if payload["eventId"] == event["id"]]
 
 
-@pytest.fixture(scope="module")
-def workers(database_url, tmp_path_factory):
+@pytest.fixture(name="workers", scope="module")
+def start_workers(database_url, tmp_path_factory):
     directory = tmp_path_factory.mktemp("workers")
     environment = build_environment(database_url, directory / "storage", SECRET_KEY)
     with ExitStack() as stack:
@@ -132,6 +132,14 @@ def test_burst_of_changes_is_coalesced(connect_socket, live_updates, event, host
     messages = socket.collect_messages(event)
     assert len(messages) < 10
     assert merge_values(messages, "changes") == {"photos", "ratings"}
+
+
+def test_rating_is_announced_without_another_change(connect_socket, event, guest, photo):
+    socket = connect_socket(guest)
+
+    guest.rate_photo(photo, 5)
+
+    assert socket.receive_message() == build_change(event, ["ratings"])
 
 
 def test_more_removed_ids_than_one_notification_holds_all_arrive(connect_socket, live_updates, event, host):

@@ -11,8 +11,8 @@ from knipsfest.push import PushError, PushMessage, PushSettings, create_push_sen
 MESSAGE = PushMessage(token="device-token", title="Opa’s 80th", body="Save your photos", event_id=uuid4())
 
 
-@pytest.fixture
-def gateway():
+@pytest.fixture(name="gateway")
+def start_gateway():
     state = SimpleNamespace(status=202, payloads=[], authorizations=[])
 
     @Request.application

@@ -5,6 +5,7 @@ a lost notification cannot leave a removed guest subscribed. One loop sends ever
 event follows its `access_revoked`.
 """
 
+import itertools
 import logging
 import threading
 import time
@@ -25,7 +26,10 @@ from knipsfest.live_updates.notifications import (
 )
 from knipsfest.memberships.models import IS_ACTIVE, Membership
 
-COALESCING_INTERVAL_SECONDS = 1.0
+# A message to 600 sockets costs as much CPU as several uploads, and a photo should be announced within 2 s.
+COALESCING_INTERVAL_SECONDS = 1.5
+# Ratings arrive all evening, and the app waits 10 s or more before it refetches their counts anyway.
+INTERVALS_PER_RATING_MESSAGE = 4
 RECONNECT_DELAY_SECONDS = 1.0
 LISTEN_TIMEOUT_SECONDS = 2
 
@@ -72,14 +76,14 @@ class Dispatcher:
             connection.execute(f"LISTEN {CHANNEL}")
             self._mark_all_events_changed()
             self._listening.set()
-            while True:
+            for interval_number in itertools.count(1):
                 for received in connection.notifies(timeout=COALESCING_INTERVAL_SECONDS):
                     notification = notification_adapter.validate_json(received.payload)
                     if isinstance(notification, ChangeNotification):
                         self._merge_change(notification)
                     else:
                         self._send_access_loss(notification)
-                self._send_pending_changes()
+                self._send_pending_changes(defer_ratings=interval_number % INTERVALS_PER_RATING_MESSAGE != 0)
 
     def _mark_all_events_changed(self) -> None:
         """Make every connected client refetch, because notifications sent while not listening are lost."""
@@ -98,8 +102,10 @@ class Dispatcher:
     def _send_access_loss(self, notification: AccessLossNotification) -> None:
         self._emit_to_users(notification.name, {"eventId": str(notification.event_id)}, set(notification.user_ids))
 
-    def _send_pending_changes(self) -> None:
+    def _send_pending_changes(self, defer_ratings: bool) -> None:
         for event_id, pending in list(self._pending_changes.items()):
+            if defer_ratings and pending.changes == {"ratings"}:
+                continue
             query = select(Membership.user_id).where(Membership.event_id == event_id, IS_ACTIVE)
             with self._engine.connect() as connection:
                 member_user_ids = set(connection.scalars(query))

@@ -22,7 +22,7 @@ class LiveUpdates(Protocol):
     """Call these after the commit, from any process. They never raise: the app is correct without a message."""
 
     def publish_change(self, event_id: UUID, *changes: Change, removed_photo_ids: Iterable[UUID] = ()) -> None:
-        """Send `event_changed` to the event's current members, merged with the other changes of that second."""
+        """Send `event_changed` to the event's current members, merged with its other recent changes."""
 
     def notify_joined(self, event_id: UUID) -> None:
         """Announce a new member, whose open sockets receive the event's messages from now on."""

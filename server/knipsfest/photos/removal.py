@@ -1,7 +1,7 @@
 from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, update
+from sqlalchemy import ColumnElement, bindparam, delete, update
 
 from knipsfest.context import Context
 from knipsfest.jobs.file_deletions import delete_files_after_commit
@@ -9,6 +9,10 @@ from knipsfest.moderation.models import Report
 from knipsfest.photos.models import IS_READY, Photo, PhotoStatus
 from knipsfest.ratings.models import Rating
 from knipsfest.tasks.models import Task
+
+CHANGE_PHOTO_COUNT = (
+    update(Task).where(Task.id == bindparam("task_id")).values(photo_count=Task.photo_count + bindparam("difference"))
+)
 
 
 def remove_photos(context: Context, event_id: UUID, condition: ColumnElement[bool]) -> None:
@@ -38,4 +42,4 @@ def remove_photos(context: Context, event_id: UUID, condition: ColumnElement[boo
 
 
 def change_photo_count(context: Context, task_id: UUID, difference: int) -> None:
-    context.session.execute(update(Task).where(Task.id == task_id).values(photo_count=Task.photo_count + difference))
+    context.session.connection().execute(CHANGE_PHOTO_COUNT, {"task_id": task_id, "difference": difference})
