@@ -17,6 +17,7 @@ import { screenshotLocale, screenshotWidth } from '../support/variant';
 import { LONGEST_TASK_TITLE } from './names';
 
 const UPLOAD_URL = '**/tasks/*/photos';
+const SLOW_UPLOAD_SECONDS = 40;
 const EVENT = { name: 'Lena & Jonas' };
 
 /** Returns one task for each entry of `windows`, which holds minutes from now. The narrowest phone gets the longest title. */
@@ -145,14 +146,20 @@ test('a photo being uploaded', async ({ api, openPhone }) => {
     const devTools = await page.context().newCDPSession(page);
     await openEvent(page, EVENT);
     await devTools.send('Network.enable');
-    const conditions = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: 15_000 };
+    const image = await api.getSeedPhoto(0);
+    const uploadThroughput = image.length / SLOW_UPLOAD_SECONDS;
+    const conditions = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput };
     await devTools.send('Network.emulateNetworkConditions', conditions);
 
-    await photographImage(phone, openTask.title, await api.getSeedPhoto(0));
+    await photographImage(phone, openTask.title, image);
     await getRow(page, openTask.title).scrollIntoViewIfNeeded();
     await captureScreen(page, 'tasks-uploading');
     await getRow(page, openTask.title).click();
     await captureScreen(page, 'task-uploading');
+    await pressButton(page, t('common.back'));
+    await pressButton(page, t('common.back'));
+    await getRow(page, t('uploads.notice.sending', { count: 1 })).click();
+    await captureScreen(page, 'uploads-progress');
 });
 
 test('a photo being prepared', async ({ api, openPhone }) => {
