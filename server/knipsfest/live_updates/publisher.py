@@ -3,7 +3,7 @@ from collections.abc import Iterable
 from typing import Protocol
 from uuid import UUID
 
-from sqlalchemy import URL, create_engine, func, select
+from sqlalchemy import URL, Text, bindparam, create_engine, func, select
 from sqlalchemy.exc import SQLAlchemyError
 
 from knipsfest.live_updates.notifications import (
@@ -14,6 +14,8 @@ from knipsfest.live_updates.notifications import (
     ChangeNotification,
     Notification,
 )
+
+SEND_NOTIFICATION = select(func.pg_notify(CHANNEL, bindparam("payload", type_=Text)))
 
 logger = logging.getLogger(__name__)
 
@@ -69,7 +71,7 @@ class PostgresLiveUpdates:
     def _send_notification(self, notification: Notification) -> None:
         try:
             with self._engine.connect() as connection:
-                connection.execute(select(func.pg_notify(CHANNEL, notification.model_dump_json())))
+                connection.execute(SEND_NOTIFICATION, {"payload": notification.model_dump_json()})
         except SQLAlchemyError as error:
             logger.warning("dropped %s for event %s: %s", notification.name, notification.event_id, error)
 

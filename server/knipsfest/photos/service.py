@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import bindparam, select, tuple_
 
 from knipsfest.access import Member, create_not_found_error, find_event_id, require_member
 from knipsfest.context import Context
@@ -17,6 +17,12 @@ from knipsfest.ratings.finalization import finalize_event
 from knipsfest.tasks.models import Task
 
 SELECT_GALLERY = queries.SELECT_VISIBLE_PHOTOS.order_by(*queries.NEWEST_FIRST)
+LOCK_READY_PHOTO = (
+    select(Photo)
+    .where(Photo.id == bindparam("photo_id"), IS_READY)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def require_photo_access(context: Context, user_id: UUID, photo_id: UUID, lock_mode: LockMode | None = None) -> Member:
@@ -28,8 +34,7 @@ def require_photo_access(context: Context, user_id: UUID, photo_id: UUID, lock_m
 
 def require_ready_photo(context: Context, photo_id: UUID) -> Photo:
     """Return the photo with its row locked, so that its counters and its status stay as read."""
-    statement = select(Photo).where(Photo.id == photo_id, IS_READY).with_for_update(key_share=True)
-    photo = context.session.scalar(statement, execution_options={"populate_existing": True})
+    photo = context.session.scalar(LOCK_READY_PHOTO, {"photo_id": photo_id})
     if photo is None:
         raise create_not_found_error(Photo, photo_id)
     return photo

@@ -11,7 +11,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useEventEndListener } from '../events/useEventEndListener';
 import { removeCachedPhotos } from '../photos/photoCache';
 import { useSession } from '../session/SessionProvider';
-import { refetchEvent, refetchScopeIfStale, refreshScope } from './refreshQueries';
+import { getScopeMemberCount, refetchEvent, refetchScopeIfStale, refreshScope } from './refreshQueries';
 import { ALL_CHANGES, EVENT_LIST_SCOPE, RefreshScheduler } from './RefreshScheduler';
 import { useIsForeground } from './useIsForeground';
 
@@ -34,7 +34,11 @@ export function LiveUpdateSubscriber() {
     const isActive = isOnline && isForeground;
     const hasConnected = useRef(false);
     const [scheduler] = useState(
-        () => new RefreshScheduler((scope, changes) => refreshScope(queryClient, scope, changes)),
+        () =>
+            new RefreshScheduler(
+                (scope, changes) => refreshScope(queryClient, scope, changes),
+                (scope) => getScopeMemberCount(queryClient, scope),
+            ),
     );
 
     // Photos gain their averages and crowns. All phones do this in the same second, so it needs the scheduler's jitter.

@@ -2,10 +2,14 @@ import type { EventChange } from '../../services/ports';
 import { MINUTE_MS, SECOND_MS } from '../../utils/duration';
 
 const MIN_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
-const MAX_REFRESH_INTERVAL_MS = 20 * SECOND_MS;
 
 /** Every member gets a message at the same instant, so even the first refresh is spread out. */
 export const MAX_FIRST_REFRESH_DELAY_MS = 1.5 * SECOND_MS;
+
+// In a large event both times grow with the member count, which bounds the requests of all phones together: 40 a second
+// after a quiet period, and about 13 a second while changes keep coming.
+const FIRST_REFRESH_DELAY_PER_MEMBER_MS = 25;
+const REFRESH_INTERVAL_PER_MEMBER_MS = 50;
 
 /** Keeps the screen correct when the socket is down or a message was lost. */
 export const POLL_INTERVAL_MS = MINUTE_MS;
@@ -17,6 +21,14 @@ export const ALL_CHANGES: EventChange[] = ['event', 'photos', 'ratings', 'member
 
 type Timer = ReturnType<typeof setTimeout>;
 
+function pickFirstDelayMs(memberCount: number): number {
+    return Math.random() * Math.max(MAX_FIRST_REFRESH_DELAY_MS, memberCount * FIRST_REFRESH_DELAY_PER_MEMBER_MS);
+}
+
+function pickIntervalMs(memberCount: number): number {
+    return (1 + Math.random()) * Math.max(MIN_REFRESH_INTERVAL_MS, memberCount * REFRESH_INTERVAL_PER_MEMBER_MS);
+}
+
 /** Collects changes per scope, and refreshes only the scope in front, at a bounded rate. */
 export class RefreshScheduler {
     private readonly changesByScope = new Map<string, Set<EventChange>>();
@@ -25,12 +37,15 @@ export class RefreshScheduler {
     private refreshTimer: Timer | undefined;
     private pollTimer: Timer | undefined;
 
-    constructor(private readonly refreshScope: (scope: string, changes: EventChange[]) => void) {}
+    constructor(
+        private readonly refreshScope: (scope: string, changes: EventChange[]) => void,
+        private readonly getMemberCount: (scope: string) => number,
+    ) {}
 
     addChanges(scope: string, changes: EventChange[]): void {
         this.changesByScope.set(scope, new Set([...(this.changesByScope.get(scope) ?? []), ...changes]));
         if (scope === this.frontScope) {
-            this.refreshTimer ??= setTimeout(() => this.refreshFront(), Math.random() * MAX_FIRST_REFRESH_DELAY_MS);
+            this.refreshTimer ??= setTimeout(() => this.refreshFront(), pickFirstDelayMs(this.getMemberCount(scope)));
         }
     }
 
@@ -63,8 +78,7 @@ export class RefreshScheduler {
         if (scope === null || changes === undefined) {
             return;
         }
-        const jitterMs = Math.random() * (MAX_REFRESH_INTERVAL_MS - MIN_REFRESH_INTERVAL_MS);
-        this.refreshTimer = setTimeout(() => this.refreshFront(), MIN_REFRESH_INTERVAL_MS + jitterMs);
+        this.refreshTimer = setTimeout(() => this.refreshFront(), pickIntervalMs(this.getMemberCount(scope)));
         this.changesByScope.delete(scope);
         this.refreshScope(scope, [...changes]);
     }

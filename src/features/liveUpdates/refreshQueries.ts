@@ -1,6 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { EVENT_LIST_KEY, getEventKey, type EventResource } from '../../api/queryKeys';
+import type { Event } from '../../api/types';
 import type { EventChange } from '../../services/ports';
 import { EVENT_LIST_SCOPE } from './RefreshScheduler';
 
@@ -17,6 +18,12 @@ const AFFECTED_RESOURCES: Record<EventChange, EventResource[]> = {
 /** Returns the key of the query that every screen of `scope` shows. */
 function getMainKey(scope: string): QueryKey {
     return scope === EVENT_LIST_SCOPE ? EVENT_LIST_KEY : getEventKey(scope, 'detail');
+}
+
+/** Returns how many phones get the same messages. For Home, that is the size of the member's largest event. */
+export function getScopeMemberCount(queryClient: QueryClient, scope: string): number {
+    const events = [queryClient.getQueryData<Event | Event[]>(getMainKey(scope)) ?? []].flat();
+    return Math.max(0, ...events.map(({ memberCount }) => memberCount));
 }
 
 /** Refetches what `changes` affect and a mounted screen observes. The rest is refetched when it is next shown. */
