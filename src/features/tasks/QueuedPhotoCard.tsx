@@ -81,7 +81,7 @@ export function QueuedPhotoCard({ entry, isReplacement, isEditable, onReplace, o
                         <PhotoCardAction
                             icon={isSaved ? Check : Download}
                             color={isSaved ? colors.success : colors.secondary}
-                            label={t(isSaved ? 'uploads.shortLabels.saved' : 'common.save')}
+                            label={t(isSaved ? 'uploads.shortLabels.saved' : 'uploads.shortLabels.save')}
                             accessibilityLabel={t(isSaved ? 'uploads.saved' : 'uploads.saveToPhone')}
                             disabled={isSaving || isSaved}
                             onPress={savePhoto}

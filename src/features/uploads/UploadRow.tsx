@@ -19,7 +19,7 @@ export interface UploadRowProps {
     onDiscard(): void;
 }
 
-/** A photo that has not arrived, with at most one step to take: "Retry" after a failure, "Save" after a refusal. */
+/** A photo that has not arrived, with one step to take: "Retry" after a failure, "Save to phone" after a refusal. */
 export function UploadRow({ entry, onDiscard }: UploadRowProps) {
     const { t } = useTranslation();
     const { photoFiles } = useServices();
@@ -52,7 +52,7 @@ export function UploadRow({ entry, onDiscard }: UploadRowProps) {
                         <Button
                             variant='secondary'
                             size='small'
-                            label={t(isSaved ? 'uploads.shortLabels.saved' : 'common.save')}
+                            label={t(isSaved ? 'uploads.shortLabels.saved' : 'uploads.shortLabels.save')}
                             accessibilityLabel={t(isSaved ? 'uploads.saved' : 'uploads.saveToPhone')}
                             loading={isSaving}
                             disabled={isSaved}
@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     // The button moves below the texts where both do not fit.
     content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.sm },
     texts: { flexGrow: 1, flexBasis: 140, gap: spacing.xs / 2 },
-    button: { minWidth: 88, marginTop: spacing.xs + 2, paddingHorizontal: spacing.sm },
+    button: { minWidth: 88, marginTop: spacing.xs + 2, paddingHorizontal: spacing.md },
     discard: { marginTop: spacing.xs + 2, marginRight: -spacing.md },
 });

@@ -35,7 +35,7 @@ export const uploads: Messages['uploads'] = {
     },
     saveToPhone: 'Aufs Handy speichern',
     saved: 'Gespeichert',
-    shortLabels: { retry: 'Erneut', saved: 'Gespeichert' },
+    shortLabels: { retry: 'Erneut', save: 'Speichern', saved: 'Gespeichert' },
     saveError: 'Das Foto ließ sich nicht speichern. Versuch es bitte noch einmal.',
     saveDeniedTitle: 'Speichern erlauben',
     saveDeniedDescription:

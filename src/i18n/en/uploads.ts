@@ -33,7 +33,7 @@ export const uploads = {
     },
     saveToPhone: 'Save to phone',
     saved: 'Saved to phone',
-    shortLabels: { retry: 'Retry', saved: 'Saved' },
+    shortLabels: { retry: 'Retry', save: 'Save to phone', saved: 'Saved' },
     saveError: 'The photo couldn’t be saved. Please try again.',
     saveDeniedTitle: 'Allow saving photos',
     saveDeniedDescription: 'Knipsfest needs your permission to add this photo to your library. Allow it in Settings.',
