@@ -1,4 +1,5 @@
 import logging
+import threading
 from collections.abc import Iterable
 from typing import Protocol
 from uuid import UUID
@@ -14,6 +15,9 @@ from knipsfest.live_updates.notifications import (
     ChangeNotification,
     Notification,
 )
+
+# Ratings are the most frequent write, so a process sends one notification for all that arrive within this time.
+RATING_BATCH_SECONDS = 1.0
 
 SEND_NOTIFICATION = select(func.pg_notify(CHANNEL, bindparam("payload", type_=Text)))
 
@@ -48,8 +52,12 @@ class PostgresLiveUpdates:
             pool_pre_ping=True,
             connect_args={"connect_timeout": 2},
         )
+        self._rating_timers: dict[UUID, threading.Timer] = {}
 
     def publish_change(self, event_id: UUID, *changes: Change, removed_photo_ids: Iterable[UUID] = ()) -> None:
+        if changes == ("ratings",):
+            self._schedule_rating_change(event_id)
+            return
         for batch in _split_ids(removed_photo_ids) or [[]]:
             self._send_notification(
                 ChangeNotification(event_id=event_id, changes=set(changes), removed_photo_ids=set(batch))
@@ -67,6 +75,15 @@ class PostgresLiveUpdates:
 
     def close_connections(self) -> None:
         self._engine.dispose()
+
+    def _schedule_rating_change(self, event_id: UUID) -> None:
+        timer = threading.Timer(RATING_BATCH_SECONDS, self._send_rating_change, [event_id])
+        if self._rating_timers.setdefault(event_id, timer) is timer:
+            timer.start()
+
+    def _send_rating_change(self, event_id: UUID) -> None:
+        del self._rating_timers[event_id]
+        self._send_notification(ChangeNotification(event_id=event_id, changes={"ratings"}))
 
     def _send_notification(self, notification: Notification) -> None:
         try:

@@ -2,7 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.dialects.postgresql import insert
 
 from knipsfest.clock import format_instant
 from knipsfest.context import Context
@@ -16,6 +17,24 @@ from knipsfest.photos.service import require_photo_access, require_ready_photo
 from knipsfest.ratings.models import Rating
 from knipsfest.ratings.queue_order import compute_queue_priority
 
+RATED_PHOTO_ID = bindparam("rated_photo_id", type_=Rating.photo_id.type)
+RATER_ID = bindparam("rater_id", type_=Rating.rater_membership_id.type)
+NEW_VALUES = {
+    "stars": bindparam("new_stars", type_=Rating.stars.type),
+    "rated_at": bindparam("now", type_=Rating.rated_at.type),
+}
+# Returns the previous stars, or no row: a SELECT does not see what a statement in its own WITH clause writes.
+UPSERT_RATING = (
+    select(Rating.stars)
+    .where(Rating.photo_id == RATED_PHOTO_ID, Rating.rater_membership_id == RATER_ID)
+    .add_cte(
+        insert(Rating)
+        .values(photo_id=RATED_PHOTO_ID, rater_membership_id=RATER_ID, **NEW_VALUES)
+        .on_conflict_do_update(constraint="pk_ratings", set_=NEW_VALUES)
+        .cte()
+    )
+)
+
 
 def rate_photo(context: Context, user_id: UUID, photo_id: UUID, stars: int) -> PhotoSchema:
     member = require_photo_access(context, user_id, photo_id, LockMode.SHARED)
@@ -25,17 +44,15 @@ def rate_photo(context: Context, user_id: UUID, photo_id: UUID, stars: int) -> P
     if photo.author_membership_id == member.membership.id:
         raise ApiError(409, ErrorCode.OWN_PHOTO, f"caller is the author of photo {photo_id}")
 
-    rating = context.session.get(Rating, (photo_id, member.membership.id))
-    if rating is None:
-        context.session.add(
-            Rating(photo_id=photo_id, rater_membership_id=member.membership.id, stars=stars, rated_at=member.now)
-        )
+    previous_stars = context.session.connection().scalar(
+        UPSERT_RATING,
+        {"rated_photo_id": photo_id, "rater_id": member.membership.id, "new_stars": stars, "now": member.now},
+    )
+    if previous_stars is None:
         change_counters(photo, count_difference=1, star_difference=stars)
         context.publish_change(member.event.id, "ratings")
     else:
-        change_counters(photo, count_difference=0, star_difference=stars - rating.stars)
-        rating.stars = stars
-        rating.rated_at = member.now
+        change_counters(photo, count_difference=0, star_difference=stars - previous_stars)
 
     response = require_visible_photo(context, member, photo_id)
     context.commit_transaction()

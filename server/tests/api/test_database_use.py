@@ -78,7 +78,7 @@ def test_rating_runs_a_constant_number_of_statements(guest, photo):
     with record_statements() as statements:
         guest.rate_photo(photo, 5)
 
-    assert len(statements) == 9
+    assert len(statements) == 8
 
 
 def test_media_request_runs_one_statement(client, photo):
