@@ -30,9 +30,6 @@ class LiveUpdates(Protocol):
     def publish_change(self, event_id: UUID, *changes: Change, removed_photo_ids: Iterable[UUID] = ()) -> None:
         """Send `event_changed` to the event's current members, merged with its other recent changes."""
 
-    def notify_joined(self, event_id: UUID) -> None:
-        """Announce a new member, whose open sockets receive the event's messages from now on."""
-
     def revoke_access(self, event_id: UUID, user_id: UUID) -> None:
         """Send a former member `access_revoked`, their last message about the event."""
 
@@ -62,9 +59,6 @@ class PostgresLiveUpdates:
             self._send_notification(
                 ChangeNotification(event_id=event_id, changes=set(changes), removed_photo_ids=set(batch))
             )
-
-    def notify_joined(self, event_id: UUID) -> None:
-        self.publish_change(event_id, "memberships")
 
     def revoke_access(self, event_id: UUID, user_id: UUID) -> None:
         self._send_notification(AccessLossNotification(name="access_revoked", event_id=event_id, user_ids=[user_id]))

@@ -59,7 +59,7 @@ def activate_membership(context: Context, event: Event, membership: Membership, 
     membership.joined_at = context.now()
     context.session.add(membership)
     event.member_count += 1
-    context.call_after_commit(partial(context.services.live_updates.notify_joined, event.id))
+    context.publish_change(event.id, "memberships")
 
 
 def assign_display_name(context: Context, membership: Membership, nickname: str) -> None:

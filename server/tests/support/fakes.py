@@ -90,9 +90,6 @@ class RecordingLiveUpdates:
     def publish_change(self, event_id, *changes, removed_photo_ids=()):
         self.record_message("event_changed", event_id, *changes, *removed_photo_ids)
 
-    def notify_joined(self, event_id):
-        self.publish_change(event_id, "memberships")
-
     def revoke_access(self, event_id, user_id):
         self.record_message("access_revoked", event_id, user_id)
 
