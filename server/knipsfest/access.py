@@ -75,9 +75,9 @@ def require_member(context: Context, user_id: UUID, event_id: UUID, lock_mode: L
     An event that is due is finalized first, so results never depend on when the job runs. The exception is the shared
     lock, which cannot be upgraded safely; no write under it can change a result once the event has ended.
     """
-    session = context.session
     if lock_mode is not None:
-        lock_event(session, event_id, lock_mode)
+        lock_event(context.session, event_id, lock_mode)
+    session = context.read_session
     row = session.execute(SELECT_EVENT_AND_MEMBERSHIP, {"user_id": user_id, "event_id": event_id}).first()
     if row is None:
         if session.get(DeletedEvent, event_id) is not None:
@@ -92,6 +92,7 @@ def require_member(context: Context, user_id: UUID, event_id: UUID, lock_mode: L
         finalize_event(context, event_id)
         if lock_mode is None:
             context.commit_transaction()
+            return require_member(context, user_id, event_id)
     return member
 
 
@@ -107,7 +108,7 @@ def create_not_found_error(model: EventChild, row_id: UUID) -> ApiError:
 
 def find_event_id(context: Context, model: EventChild, row_id: UUID) -> UUID:
     """Return the id of the event that a task, photo or membership belongs to, or raise 404."""
-    event_id = context.session.scalar(SELECT_EVENT_ID_BY_MODEL[model], {"id": row_id})
+    event_id = context.read_session.scalar(SELECT_EVENT_ID_BY_MODEL[model], {"id": row_id})
     if event_id is None:
         raise create_not_found_error(model, row_id)
     return event_id

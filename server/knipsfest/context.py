@@ -32,21 +32,32 @@ class Services:
 
 
 class Context:
-    """One request, job run or command. The session holds a connection only while a transaction is open."""
+    """One request, job run or command. It holds at most one database connection at a time."""
 
     def __init__(self, settings: Settings, services: Services, database: Database) -> None:
         self.settings = settings
         self.services = services
         self.database = database
         self._session: Session | None = None
+        self._read_session: Session | None = None
         self._commit_callbacks: list[Callable[[], None]] = []
 
     @property
     def session(self) -> Session:
-        """Created on first use, because media requests need none."""
+        """The session for writes and locks, which holds a connection only while a transaction is open."""
+        self._close_read_session()
         if self._session is None:
             self._session = self.database.create_session()
         return self._session
+
+    @property
+    def read_session(self) -> Session:
+        """`session` during a transaction, so that a write sees its own changes; otherwise one that starts none."""
+        if self._session is not None and self._session.in_transaction():
+            return self._session
+        if self._read_session is None:
+            self._read_session = self.database.create_read_session()
+        return self._read_session
 
     def now(self) -> datetime:
         return self.services.clock.now()
@@ -69,11 +80,17 @@ class Context:
     def close_session(self) -> None:
         """Roll back what is uncommitted and release the connection. A later use starts a new session."""
         self._commit_callbacks.clear()
+        self._close_read_session()
         session, self._session = self._session, None
         if session is not None:
             # A lost connection has nothing left to roll back, and must not turn a finished response into a 500.
             with suppress(OperationalError):
                 session.close()
+
+    def _close_read_session(self) -> None:
+        if self._read_session is not None:
+            self._read_session.close()
+            self._read_session = None
 
 
 def register_context(app: Flask, settings: Settings, services: Services, database: Database) -> None:

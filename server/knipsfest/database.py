@@ -42,6 +42,8 @@ def create_database_engine(database_url: str, pool_size: int = 1, isolation_leve
         isolation_level=isolation_level,
         pool_size=pool_size,
         max_overflow=0,
+        # The most recently used connection has the statements prepared.
+        pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Parameters include nicknames and push tokens, which must not reach the log through an exception.
         hide_parameters=True,
@@ -50,12 +52,17 @@ def create_database_engine(database_url: str, pool_size: int = 1, isolation_leve
 
 
 class Database:
-    """Two lazy pools: one for transactions, one for single reads that need no BEGIN and ROLLBACK round trips."""
+    """Two lazy pools: one for transactions, one for reads.
+
+    Under READ COMMITTED a transaction gives reads no common snapshot. It would only add two round trips, and its
+    ROLLBACK makes psycopg discard the connection's prepared statements, so that PostgreSQL plans every query again.
+    """
 
     def __init__(self, database_url: str, pool_size: int) -> None:
         self.engine = create_database_engine(database_url, pool_size)
         self.autocommit_engine = create_database_engine(database_url, max(1, pool_size // 2), "AUTOCOMMIT")
         self.create_session = sessionmaker(self.engine, expire_on_commit=False)
+        self.create_read_session = sessionmaker(self.autocommit_engine)
 
     def dispose_pools(self) -> None:
         self.engine.dispose()

@@ -44,7 +44,7 @@ def create_archive(context: Context, user_id: UUID, event_id: UUID, selection: P
     member.require_unexpired_photos()
     if selection is PhotoSelection.WINNERS:
         member.require_results()
-    paths_by_photo_id = _assign_paths(context, member, selection, context.session.get_one(User, user_id).locale)
+    paths_by_photo_id = _assign_paths(context, member, selection, context.read_session.get_one(User, user_id).locale)
     file_name = sanitize_name(member.event.name, fallback="Knipsfest") + ".zip"
     chunks = _stream_archive(context, member.membership.id, paths_by_photo_id)
     context.close_session()

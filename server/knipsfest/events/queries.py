@@ -57,15 +57,15 @@ def list_events(context: Context, user_id: UUID, query: PageQuery) -> EventPage:
     if query.cursor:
         statement = statement.where(tuple_(Event.starts_at, Event.id) < decode_cursor(query.cursor, INSTANT_AND_ID_KEY))
     rows, next_cursor = split_page(
-        context.session.execute(statement).all(), query.limit, lambda row: (row.Event.starts_at, row.Event.id)
+        context.read_session.execute(statement).all(), query.limit, lambda row: (row.Event.starts_at, row.Event.id)
     )
     now = context.now()
-    events = []
-    for event, membership in rows:
-        if event.is_finalization_due(now):
-            finalize_event(context, event.id)
+    if due_event_ids := [event.id for event, _ in rows if event.is_finalization_due(now)]:
+        for event_id in due_event_ids:
+            finalize_event(context, event_id)
             context.commit_transaction()
-        events.append(serialize_event(context, Member(event, membership, now)))
+        return list_events(context, user_id, query)
+    events = [serialize_event(context, Member(event, membership, now)) for event, membership in rows]
     return EventPage(items=events, next_cursor=next_cursor)
 
 
@@ -130,10 +130,10 @@ def get_statistics(context: Context, user_id: UUID, event_id: UUID) -> EventStat
     photo_count = rating_count = reported_photo_count = 0
     if not member.is_purged:
         photo_totals = select(func.count(), func.coalesce(func.sum(Photo.rating_count), 0))
-        photo_count, rating_count = context.session.execute(
+        photo_count, rating_count = context.read_session.execute(
             photo_totals.where(Photo.event_id == event_id, IS_READY)
         ).one()
-        reported_photo_count = context.session.execute(
+        reported_photo_count = context.read_session.execute(
             select(func.count(Report.photo_id.distinct()))
             .join(Photo, Photo.id == Report.photo_id)
             .where(Photo.event_id == event_id, Report.dismissed_at.is_(None))

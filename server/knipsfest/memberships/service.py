@@ -120,7 +120,7 @@ def list_memberships(context: Context, user_id: UUID, event_id: UUID, query: Pag
     if query.cursor:
         statement = statement.where(Membership.display_name_key > decode_cursor(query.cursor, TEXT_KEY))
     rows, next_cursor = split_page(
-        context.session.execute(statement).all(), query.limit, lambda row: row.display_name_key
+        context.read_session.execute(statement).all(), query.limit, lambda row: row.display_name_key
     )
     items = [
         MembershipSchema(

@@ -39,7 +39,7 @@ def unblock_member(context: Context, user_id: UUID, membership_id: UUID) -> None
 
 def list_blocks(context: Context, user_id: UUID) -> BlockList:
     own_membership_ids = select(Membership.id).where(Membership.user_id == user_id).correlate(None)
-    rows = context.session.execute(
+    rows = context.read_session.execute(
         select(Membership.id, Membership.display_name, Event.id, Event.name)
         .join(Block, Block.blocked_membership_id == Membership.id)
         .join(Event, Event.id == Membership.event_id)

@@ -65,8 +65,9 @@ SELECT_VISIBLE_PHOTO = SELECT_VISIBLE_PHOTOS.where(Photo.id == bindparam("photo_
 def fetch_rows(context: Context, member: Member, statement: Executable, **parameters: object) -> Sequence[PhotoRow]:
     """Run `statement` with the member's `event_id` and `viewer_id`."""
     parameters.update(event_id=member.event.id, viewer_id=member.membership.id)
-    context.session.flush()
-    return context.session.connection().execute(statement, parameters).all()
+    session = context.read_session
+    session.flush()
+    return session.connection().execute(statement, parameters).all()
 
 
 def serialize_photos(context: Context, member: Member, rows: Sequence[PhotoRow]) -> list[PhotoSchema]:

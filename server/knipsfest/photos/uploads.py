@@ -82,7 +82,7 @@ def upload_photo(context: Context, user_id: UUID, upload: Upload) -> UploadResul
 def require_upload_access(
     context: Context, user_id: UUID, task_id: UUID, lock_mode: LockMode | None
 ) -> tuple[Member, Window]:
-    task = context.session.execute(SELECT_TASK, {"task_id": task_id}).first()
+    task = context.read_session.execute(SELECT_TASK, {"task_id": task_id}).first()
     if task is None:
         raise create_not_found_error(Task, task_id)
     member = require_member(context, user_id, task.event_id, lock_mode)

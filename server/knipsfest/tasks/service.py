@@ -20,7 +20,7 @@ from knipsfest.tasks.windows import Window, resolve_window
 
 
 def list_templates(context: Context, locale: Locale) -> TemplateList:
-    templates = context.session.scalars(
+    templates = context.read_session.scalars(
         select(TaskTemplate).where(TaskTemplate.locale == locale).order_by(TaskTemplate.category, TaskTemplate.position)
     )
     return TemplateList(items=[TemplateSchema.model_validate(template, from_attributes=True) for template in templates])

@@ -22,7 +22,7 @@ def create_session(context: Context, session_input: SessionInput) -> SessionSche
 
 
 def get_user(context: Context, user_id: UUID) -> UserSchema:
-    user = context.session.get(User, user_id)
+    user = context.read_session.get(User, user_id)
     if user is None:
         raise create_unknown_user_error(user_id)
     return serialize_user(context, user)

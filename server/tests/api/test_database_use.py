@@ -16,7 +16,6 @@ from werkzeug.test import encode_multipart
 from knipsfest.app import create_app
 from knipsfest.database import Database, create_database_engine
 from knipsfest.photos import uploads
-from knipsfest.users import service as user_service
 from tests.support.api import ENDS_AT, create_jpeg, format_hour, get_error, require_json
 
 
@@ -72,6 +71,22 @@ def test_read_runs_a_constant_number_of_statements(guest, event, clock, run_jobs
         require_json(guest.get(f"/events/{event['id']}{path}"))
 
     assert len(statements) == expected_count
+
+
+@pytest.mark.parametrize("path", ["/me", "/events", "/events/{id}", "/events/{id}/photos", "/events/{id}/rating-queue"])
+def test_read_starts_no_transaction(guest, event, database, path):
+    checkouts = []
+
+    def record_checkout(*arguments):
+        checkouts.append(arguments)
+
+    sqlalchemy_event.listen(database.engine, "checkout", record_checkout)
+    try:
+        require_json(guest.get(path.format(**event)))
+    finally:
+        sqlalchemy_event.remove(database.engine, "checkout", record_checkout)
+
+    assert checkouts == []
 
 
 def test_rating_runs_a_constant_number_of_statements(guest, photo):
@@ -151,25 +166,25 @@ def test_photo_keeps_its_files_if_the_reply_to_its_commit_is_lost(host, open_tas
     assert client.get(photo["originalUrl"]).status_code == 200
 
 
-def test_connection_lost_after_the_last_statement_does_not_fail_the_response(host, database, monkeypatch):
-    serialize_user = user_service.serialize_user
+def test_connection_lost_before_the_rollback_does_not_change_the_response(author, photo, database, monkeypatch):
+    close = Session.close
 
-    def terminate_and_serialize_user(*arguments):
+    def terminate_and_close(session):
         terminate_other_connections(database)
-        return serialize_user(*arguments)
+        close(session)
 
-    monkeypatch.setattr(user_service, "serialize_user", terminate_and_serialize_user)
+    monkeypatch.setattr(Session, "close", terminate_and_close)
 
-    assert host.get("/me").status_code == 200
+    assert get_error(author.send_rating(photo, 5)) == (409, "own_photo")
     assert count_held_connections(database) == 0
     database.dispose_pools()
 
 
 def test_service_recovers_after_postgresql_drops_every_connection(host, database):
-    host.get("/me")
+    host.patch("/me", {})
     terminate_other_connections(database)
 
-    statuses = [host.get("/me").status_code for _ in range(3)]
+    statuses = [host.patch("/me", {}).status_code for _ in range(3)]
 
     # Each of the two pools fails once and then replaces its connections.
     assert statuses == [503, 503, 200]
