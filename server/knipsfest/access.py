@@ -2,14 +2,15 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import Executable, and_, bindparam, select
 
 from knipsfest.clock import format_instant
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
-from knipsfest.events.locks import LockMode, lock_event
+from knipsfest.events.locks import LockMode, build_lock_call, lock_event
 from knipsfest.events.models import DeletedEvent, Event, EventStatus
 from knipsfest.memberships.models import IS_ACTIVE, Membership, MembershipRole
 from knipsfest.photos.models import Photo
@@ -23,9 +24,6 @@ SELECT_EVENT_AND_MEMBERSHIP = (
     .where(Event.id == bindparam("event_id"))
     .execution_options(populate_existing=True)
 )
-SELECT_EVENT_ID_BY_MODEL = {
-    model: select(model.event_id).where(model.id == bindparam("id")) for model in (Task, Photo, Membership)
-}
 NOT_FOUND_CODES = {
     Task: ErrorCode.TASK_NOT_FOUND,
     Photo: ErrorCode.PHOTO_NOT_FOUND,
@@ -70,13 +68,25 @@ class Member:
 
 
 def require_member(context: Context, user_id: UUID, event_id: UUID, lock_mode: LockMode | None = None) -> Member:
-    """Return the caller's active membership, or raise 403 or 404. A write passes the `lock_mode` that it needs.
-
-    An event that is due is finalized first, so results never depend on when the job runs. The exception is the shared
-    lock, which cannot be upgraded safely; no write under it can change a result once the event has ended.
-    """
+    """Return the caller's active membership, or raise 403 or 404. A write passes the `lock_mode` that it needs."""
     if lock_mode is not None:
         lock_event(context.session, event_id, lock_mode)
+    return load_member(context, user_id, event_id, lock_mode)
+
+
+def require_member_by_child(
+    context: Context, user_id: UUID, model: EventChild, row_id: UUID, lock_mode: LockMode | None = None
+) -> Member:
+    """`require_member` for the event that a task, photo or membership belongs to."""
+    return load_member(context, user_id, find_event_id(context, model, row_id, lock_mode), lock_mode)
+
+
+def load_member(context: Context, user_id: UUID, event_id: UUID, held_lock_mode: LockMode | None) -> Member:
+    """Check the membership, and finalize an event that is due, so that results never depend on when the job runs.
+
+    The exception is the shared lock, which cannot be upgraded safely; no write under it can change a result once the
+    event has ended.
+    """
     session = context.read_session
     row = session.execute(SELECT_EVENT_AND_MEMBERSHIP, {"user_id": user_id, "event_id": event_id}).first()
     if row is None:
@@ -88,11 +98,11 @@ def require_member(context: Context, user_id: UUID, event_id: UUID, lock_mode: L
         raise ApiError(403, ErrorCode.ACCESS_DENIED, f"caller has no active membership in event {event_id}")
 
     member = Member(event, membership, context.now())
-    if event.is_finalization_due(member.now) and lock_mode is not LockMode.SHARED:
+    if event.is_finalization_due(member.now) and held_lock_mode is not LockMode.SHARED:
         finalize_event(context, event_id)
-        if lock_mode is None:
+        if held_lock_mode is None:
             context.commit_transaction()
-            return require_member(context, user_id, event_id)
+            return load_member(context, user_id, event_id, None)
     return member
 
 
@@ -106,9 +116,16 @@ def create_not_found_error(model: EventChild, row_id: UUID) -> ApiError:
     return ApiError(404, NOT_FOUND_CODES[model], f"{model.__name__.lower()} {row_id} does not exist")
 
 
-def find_event_id(context: Context, model: EventChild, row_id: UUID) -> UUID:
-    """Return the id of the event that a task, photo or membership belongs to, or raise 404."""
-    event_id = context.read_session.scalar(SELECT_EVENT_ID_BY_MODEL[model], {"id": row_id})
+@cache
+def build_event_id_query(model: EventChild, lock_mode: LockMode | None) -> Executable:
+    query = select(model.event_id).where(model.id == bindparam("id"))
+    return query if lock_mode is None else query.add_columns(build_lock_call(model.event_id, lock_mode))
+
+
+def find_event_id(context: Context, model: EventChild, row_id: UUID, lock_mode: LockMode | None = None) -> UUID:
+    """Return the id of the row's event, or raise 404. With a `lock_mode`, the same statement locks that event."""
+    session = context.read_session if lock_mode is None else context.session
+    event_id: UUID | None = session.connection().scalar(build_event_id_query(model, lock_mode), {"id": row_id})
     if event_id is None:
         raise create_not_found_error(model, row_id)
     return event_id

@@ -8,7 +8,7 @@ one that locks several events locks them in id order. Together these orders rule
 from enum import Enum, auto
 from uuid import UUID
 
-from sqlalchemy import Text, bindparam, func, select
+from sqlalchemy import Function, SQLColumnExpression, Text, Uuid, bindparam, cast, func, select
 from sqlalchemy.orm import Session
 
 
@@ -17,14 +17,16 @@ class LockMode(Enum):
     EXCLUSIVE = auto()
 
 
-# Advisory locks queue fairly. With FOR SHARE on the event row, a stream of ratings could starve an exclusive request.
-LOCK_KEY = func.hashtextextended(bindparam("event_id", type_=Text), 0)
-LOCK_STATEMENTS = {
-    LockMode.SHARED: select(func.pg_advisory_xact_lock_shared(LOCK_KEY)),
-    LockMode.EXCLUSIVE: select(func.pg_advisory_xact_lock(LOCK_KEY)),
-}
+def build_lock_call(event_id: SQLColumnExpression[UUID], mode: LockMode) -> Function[None]:
+    """Return the SQL call that takes the lock. Its statement sees the rows as they were before the wait."""
+    # Advisory locks queue fairly. With FOR SHARE on the event row, a stream of ratings could starve an exclusive one.
+    lock_function = func.pg_advisory_xact_lock_shared if mode is LockMode.SHARED else func.pg_advisory_xact_lock
+    return lock_function(func.hashtextextended(cast(event_id, Text), 0))
+
+
+LOCK_STATEMENTS = {mode: select(build_lock_call(bindparam("event_id", type_=Uuid), mode)) for mode in LockMode}
 
 
 def lock_event(session: Session, event_id: UUID, mode: LockMode) -> None:
     """Wait for the lock and hold it until the transaction ends. Read the clock and the rows only afterwards."""
-    session.execute(LOCK_STATEMENTS[mode], {"event_id": str(event_id)})
+    session.connection().execute(LOCK_STATEMENTS[mode], {"event_id": event_id})

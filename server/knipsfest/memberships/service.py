@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, func, select
 
-from knipsfest.access import create_not_found_error, find_event_id, lock_user, require_member
+from knipsfest.access import create_not_found_error, lock_user, require_member, require_member_by_child
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
 from knipsfest.events.join_codes import parse_join_code
@@ -74,7 +74,7 @@ def assign_display_name(context: Context, membership: Membership, nickname: str)
 
 
 def end_membership(context: Context, user_id: UUID, membership_id: UUID) -> None:
-    member = require_member(context, user_id, find_event_id(context, Membership, membership_id), LockMode.EXCLUSIVE)
+    member = require_member_by_child(context, user_id, Membership, membership_id, LockMode.EXCLUSIVE)
     if membership_id != member.membership.id:
         member.require_host()
         membership = require_active_membership(context, membership_id)

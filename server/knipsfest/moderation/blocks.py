@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from knipsfest.access import find_event_id, require_member
+from knipsfest.access import require_member_by_child
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
 from knipsfest.events.locks import LockMode
@@ -15,7 +15,7 @@ from knipsfest.moderation.schemas import BlockList, BlockSchema
 
 
 def block_member(context: Context, user_id: UUID, membership_id: UUID) -> None:
-    member = require_member(context, user_id, find_event_id(context, Membership, membership_id), LockMode.SHARED)
+    member = require_member_by_child(context, user_id, Membership, membership_id, LockMode.SHARED)
     if membership_id == member.membership.id:
         raise ApiError(409, ErrorCode.OWN_MEMBERSHIP, f"membership {membership_id} is the caller's own")
     require_active_membership(context, membership_id)
@@ -28,7 +28,7 @@ def block_member(context: Context, user_id: UUID, membership_id: UUID) -> None:
 
 
 def unblock_member(context: Context, user_id: UUID, membership_id: UUID) -> None:
-    member = require_member(context, user_id, find_event_id(context, Membership, membership_id), LockMode.SHARED)
+    member = require_member_by_child(context, user_id, Membership, membership_id, LockMode.SHARED)
     context.session.execute(
         delete(Block).where(
             Block.blocker_membership_id == member.membership.id, Block.blocked_membership_id == membership_id

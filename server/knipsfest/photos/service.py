@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select, tuple_
 
-from knipsfest.access import Member, create_not_found_error, find_event_id, require_member
+from knipsfest.access import Member, create_not_found_error, find_event_id, require_member, require_member_by_child
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
 from knipsfest.events.locks import LockMode
@@ -27,7 +27,7 @@ LOCK_READY_PHOTO = (
 
 def require_photo_access(context: Context, user_id: UUID, photo_id: UUID, lock_mode: LockMode | None = None) -> Member:
     """Return the caller as a member of the photo's event, whose photos have not expired."""
-    member = require_member(context, user_id, find_event_id(context, Photo, photo_id), lock_mode)
+    member = require_member_by_child(context, user_id, Photo, photo_id, lock_mode)
     member.require_unexpired_photos()
     return member
 

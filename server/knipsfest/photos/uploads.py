@@ -1,14 +1,15 @@
 """Accepts uploads: check, process and store the files without a database connection, then check again and commit."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
-from knipsfest.access import Member, create_not_found_error, require_member
+from knipsfest.access import Member, create_not_found_error, require_member, require_member_by_child
 from knipsfest.clock import format_instant
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
@@ -17,7 +18,15 @@ from knipsfest.jobs.file_deletions import delete_files_after_commit
 from knipsfest.memberships.models import Membership
 from knipsfest.photos.images import ProcessedImage, TooManyPixelsError, UnsupportedImageError, Variant, process_image
 from knipsfest.photos.models import IS_READY, Photo, PhotoStatus
-from knipsfest.photos.queries import IS_OWN, SELECT_PHOTOS, VIEWER_ID, fetch_photos, fetch_rows
+from knipsfest.photos.queries import (
+    IS_OWN,
+    SELECT_PHOTOS,
+    VIEWER_ID,
+    PhotoRow,
+    fetch_photos,
+    fetch_rows,
+    serialize_photos,
+)
 from knipsfest.photos.removal import change_photo_count, remove_photos
 from knipsfest.photos.schemas import PhotoSchema
 from knipsfest.photos.storage_keys import get_storage_key
@@ -30,8 +39,8 @@ MAX_FILE_BYTE_COUNT = 8 * 1024 * 1024
 
 IS_OWN_IN_TASK = and_(IS_OWN, Photo.task_id == bindparam("task_id"))
 SELECT_TASK = select(Task.event_id, Task.opens_at, Task.closes_at).where(Task.id == bindparam("task_id"))
-SELECT_OWN_UPLOAD = SELECT_PHOTOS.where(IS_OWN, Photo.upload_id == bindparam("upload_id"))
-SELECT_LATEST_CAPTURE = select(func.max(Photo.captured_at)).where(IS_OWN_IN_TASK)
+SELECT_EARLIER_UPLOADS = SELECT_PHOTOS.add_columns(Photo.captured_at).where(IS_OWN_IN_TASK)
+SELECT_PHOTO = SELECT_PHOTOS.where(Photo.id == bindparam("photo_id"))
 LOCK_MEMBERSHIP = select(Membership.id).where(Membership.id == VIEWER_ID).with_for_update(key_share=True)
 LOCK_CURRENT_PHOTO = (
     select(Photo.id, Photo.rating_count).where(IS_OWN_IN_TASK, IS_READY).with_for_update(key_share=True)
@@ -57,18 +66,23 @@ def upload_photo(context: Context, user_id: UUID, upload: Upload) -> UploadResul
     arrived_at = context.now()
     upload = replace(upload, captured_at=min(upload.captured_at, arrived_at))
 
-    member, window = require_upload_access(context, user_id, upload.task_id, lock_mode=None)
-    if replayed_photo := find_own_upload(context, member, upload):
-        return UploadResult(replayed_photo, is_replay=True)
-    require_open_window(window, upload, arrived_at)
+    task = context.read_session.connection().execute(SELECT_TASK, {"task_id": upload.task_id}).first()
+    if task is None:
+        raise create_not_found_error(Task, upload.task_id)
+    member = require_member(context, user_id, task.event_id)
+    member.require_unexpired_photos()
+    earlier_uploads = fetch_rows(context, member, SELECT_EARLIER_UPLOADS, task_id=upload.task_id)
+    if replay := find_replay(context, member, upload, earlier_uploads):
+        return replay
+    require_open_window(Window(task.opens_at, task.closes_at), upload, arrived_at)
     event_id = member.event.id
     context.close_session()
 
     image = create_variants(upload.data)
     photo_id = uuid4()
+    files = {get_storage_key(event_id, photo_id, variant): data for variant, data in image.variants.items()}
     try:
-        for variant, data in image.variants.items():
-            context.services.storage.write_file(get_storage_key(event_id, photo_id, variant), data)
+        context.services.storage.write_files(files)
         result = commit_photo(context, user_id, upload, photo_id, image, arrived_at)
     except (ApiError, StorageError):
         # Not after a database error: the commit may have succeeded, and a ready photo must keep its files.
@@ -79,21 +93,12 @@ def upload_photo(context: Context, user_id: UUID, upload: Upload) -> UploadResul
     return result
 
 
-def require_upload_access(
-    context: Context, user_id: UUID, task_id: UUID, lock_mode: LockMode | None
-) -> tuple[Member, Window]:
-    task = context.read_session.execute(SELECT_TASK, {"task_id": task_id}).first()
-    if task is None:
-        raise create_not_found_error(Task, task_id)
-    member = require_member(context, user_id, task.event_id, lock_mode)
-    member.require_unexpired_photos()
-    return member, Window(task.opens_at, task.closes_at)
-
-
-def find_own_upload(context: Context, member: Member, upload: Upload) -> PhotoSchema | None:
-    """Return the photo, of any status, that this member has uploaded to the task under the same upload id."""
-    photos = fetch_photos(context, member, SELECT_OWN_UPLOAD, upload_id=upload.upload_id)
-    return next((photo for photo in photos if photo.task_id == upload.task_id), None)
+def find_replay(
+    context: Context, member: Member, upload: Upload, earlier_uploads: Sequence[PhotoRow]
+) -> UploadResult | None:
+    """Return the photo, of any status, that has the same upload id."""
+    photos = serialize_photos(context, member, [row for row in earlier_uploads if row.upload_id == upload.upload_id])
+    return UploadResult(photos[0], is_replay=True) if photos else None
 
 
 def require_open_window(window: Window, upload: Upload, arrived_at: datetime) -> None:
@@ -121,12 +126,15 @@ def create_variants(data: bytes) -> ProcessedImage:
 def commit_photo(
     context: Context, user_id: UUID, upload: Upload, photo_id: UUID, image: ProcessedImage, arrived_at: datetime
 ) -> UploadResult:
-    member, _ = require_upload_access(context, user_id, upload.task_id, LockMode.SHARED)
+    member = require_member_by_child(context, user_id, Task, upload.task_id, LockMode.SHARED)
+    member.require_unexpired_photos()
     # Serializes this member's uploads, so that of two copies of one request the second is a replay.
     fetch_rows(context, member, LOCK_MEMBERSHIP)
-    if replayed_photo := find_own_upload(context, member, upload):
-        return UploadResult(replayed_photo, is_replay=True)
-    remove_replaced_photo(context, member, upload)
+    earlier_uploads = fetch_rows(context, member, SELECT_EARLIER_UPLOADS, task_id=upload.task_id)
+    if replay := find_replay(context, member, upload, earlier_uploads):
+        return replay
+    if earlier_uploads:
+        remove_replaced_photo(context, member, upload, max(row.captured_at for row in earlier_uploads))
 
     values = {
         "id": photo_id,
@@ -145,18 +153,15 @@ def commit_photo(
     }
     if context.session.connection().scalar(INSERT_PHOTO, values) is None:
         raise ApiError(409, ErrorCode.UPLOAD_ID_CONFLICT, f"uploadId {upload.upload_id} belongs to another upload")
-    [photo] = fetch_photos(context, member, SELECT_OWN_UPLOAD, upload_id=upload.upload_id)
+    [photo] = fetch_photos(context, member, SELECT_PHOTO, photo_id=photo_id)
     change_photo_count(context, upload.task_id, 1)
     context.publish_change(member.event.id, "photos")
     context.commit_transaction()
     return UploadResult(photo, is_replay=False)
 
 
-def remove_replaced_photo(context: Context, member: Member, upload: Upload) -> None:
+def remove_replaced_photo(context: Context, member: Member, upload: Upload, latest_captured_at: datetime) -> None:
     """Remove the member's current photo of the task, or raise 409 if `upload` may not take its place."""
-    [(latest_captured_at,)] = fetch_rows(context, member, SELECT_LATEST_CAPTURE, task_id=upload.task_id)
-    if latest_captured_at is None:
-        return
     if upload.captured_at < latest_captured_at:
         message = f"a photo captured later, at {format_instant(latest_captured_at)}, has already been uploaded"
         raise ApiError(409, ErrorCode.UPLOAD_SUPERSEDED, message)

@@ -1,6 +1,6 @@
 import os
 import shutil
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Mapping
 from contextlib import suppress
 from pathlib import Path
 from uuid import uuid4
@@ -18,9 +18,9 @@ class DirectoryStorage:
         self._root_directory = root_directory.resolve()
         self._root_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
 
-    def write_file(self, key: str, data: bytes) -> None:
-        path = self._get_path(key)
-        _run_operation(f"write {key}", lambda: self._write_durably(path, data))
+    def write_files(self, data_by_key: Mapping[str, bytes]) -> None:
+        data_by_path = {self._get_path(key): data for key, data in data_by_key.items()}
+        _run_operation(f"write {', '.join(data_by_key)}", lambda: self._write_durably(data_by_path))
 
     def read_file(self, key: str) -> bytes:
         # Reads stay on the event loop: one from the page cache is faster than a switch to another thread.
@@ -50,20 +50,14 @@ class DirectoryStorage:
     def _get_path(self, key: str) -> Path:
         return self._root_directory / validate_key(key)
 
-    def _write_durably(self, path: Path, data: bytes) -> None:
-        self._create_directory(path.parent)
-        # The temporary file is beside its target, so deleting the prefix also removes one left by a crash.
-        temporary_path = path.with_name(f".{uuid4().hex}.tmp")
-        try:
-            with temporary_path.open("wb") as file:
-                file.write(data)
-                file.flush()
-                os.fsync(file.fileno())
-            temporary_path.replace(path)
-        except OSError:
-            temporary_path.unlink(missing_ok=True)
-            raise
-        _sync_directory(path.parent)
+    def _write_durably(self, data_by_path: Mapping[Path, bytes]) -> None:
+        directories = {path.parent for path in data_by_path}
+        for directory in directories:
+            self._create_directory(directory)
+        for path, data in data_by_path.items():
+            _replace_file(path, data)
+        for directory in directories:
+            _sync_directory(directory)
 
     def _create_directory(self, directory: Path) -> None:
         """Create `directory` below the root. A missing root, such as an unmounted volume, is an error."""
@@ -79,6 +73,20 @@ def _run_operation(description: str, operation: Callable[[], None]) -> None:
         _thread_pool.run_function(operation)
     except OSError as error:
         raise StorageError(f"cannot {description}: {error}") from error
+
+
+def _replace_file(path: Path, data: bytes) -> None:
+    # The temporary file is beside its target, so deleting the prefix also removes one left by a crash.
+    temporary_path = path.with_name(f".{uuid4().hex}.tmp")
+    try:
+        with temporary_path.open("wb") as file:
+            file.write(data)
+            file.flush()
+            os.fsync(file.fileno())
+        temporary_path.replace(path)
+    except OSError:
+        temporary_path.unlink(missing_ok=True)
+        raise
 
 
 def _sync_directory(directory: Path) -> None:

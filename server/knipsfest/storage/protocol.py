@@ -1,5 +1,5 @@
 import re
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from typing import Protocol
 
 _KEY_PATTERN = re.compile(r"[\w-][\w.-]*(/[\w-][\w.-]*)*", re.ASCII)
@@ -16,8 +16,8 @@ class MissingFileError(StorageError):
 class PhotoStorage(Protocol):
     """Files by key. A key is a relative path such as `<event id>/<name>.jpg`. Failures raise `StorageError`."""
 
-    def write_file(self, key: str, data: bytes) -> None:
-        """Store `data` durably. A reader sees the whole file or none of it."""
+    def write_files(self, data_by_key: Mapping[str, bytes]) -> None:
+        """Store the files durably. A reader sees a whole file or none of it; a failure may leave some of the files."""
 
     def read_file(self, key: str) -> bytes:
         """Return the file's content, or raise `MissingFileError`."""

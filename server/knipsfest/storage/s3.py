@@ -1,4 +1,4 @@
-from collections.abc import Collection, Iterable, Iterator
+from collections.abc import Collection, Iterable, Iterator, Mapping
 from contextlib import contextmanager
 
 import boto3
@@ -46,9 +46,10 @@ class S3Storage:
                 f"bucket {self._bucket} is in region {region}, not in S3_ALLOWED_REGIONS {sorted(allowed_regions)}"
             )
 
-    def write_file(self, key: str, data: bytes) -> None:
-        with _translate_errors(f"write {key}"):
-            self._client.put_object(Bucket=self._bucket, Key=validate_key(key), Body=data)
+    def write_files(self, data_by_key: Mapping[str, bytes]) -> None:
+        for key, data in data_by_key.items():
+            with _translate_errors(f"write {key}"):
+                self._client.put_object(Bucket=self._bucket, Key=validate_key(key), Body=data)
 
     def read_file(self, key: str) -> bytes:
         with _translate_errors(f"read {key}"):

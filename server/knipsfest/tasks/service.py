@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from knipsfest.access import Member, create_not_found_error, find_event_id, require_host
+from knipsfest.access import Member, create_not_found_error, require_host, require_member_by_child
 from knipsfest.clock import format_instant
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode, InvalidFieldError
@@ -99,7 +99,8 @@ def load_tasks(context: Context, event_id: UUID) -> Sequence[Task]:
 
 
 def require_upcoming_task(context: Context, user_id: UUID, task_id: UUID) -> tuple[Member, Task]:
-    member = require_host(context, user_id, find_event_id(context, Task, task_id), LockMode.EXCLUSIVE)
+    member = require_member_by_child(context, user_id, Task, task_id, LockMode.EXCLUSIVE)
+    member.require_host()
     task = context.session.get(Task, task_id)
     if task is None:
         raise create_not_found_error(Task, task_id)

@@ -130,7 +130,7 @@ def test_purge_leaves_other_events_untouched(host, photo, clock, run_jobs, clien
 
 
 def test_purge_deletes_a_file_that_a_crash_left_without_a_row(event, clock, run_jobs, storage):
-    storage.write_file(f"{event['id']}/{uuid4()}-original.jpg", b"data")
+    storage.write_files({f"{event['id']}/{uuid4()}-original.jpg": b"data"})
     clock.set_time(PURGE_AT)
 
     run_jobs()
@@ -140,7 +140,7 @@ def test_purge_deletes_a_file_that_a_crash_left_without_a_row(event, clock, run_
 
 def test_files_unknown_to_the_database_are_kept(clock, run_jobs, storage):
     key = f"{uuid4()}/{uuid4()}-original.jpg"
-    storage.write_file(key, b"data")
+    storage.write_files({key: b"data"})
     clock.advance_time(days=365)
 
     run_jobs()

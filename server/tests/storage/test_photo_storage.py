@@ -13,15 +13,23 @@ def photo_storage(request, tmp_path):
 
 
 def test_written_file_is_read_back(photo_storage):
-    photo_storage.write_file("event/photo/medium.jpg", b"\xff\xd8content")
+    photo_storage.write_files({"event/photo/medium.jpg": b"\xff\xd8content"})
 
     assert photo_storage.read_file("event/photo/medium.jpg") == b"\xff\xd8content"
 
 
-def test_second_write_replaces_the_file(photo_storage):
-    photo_storage.write_file("event/a.jpg", b"first version")
+def test_files_in_several_directories_are_written_in_one_call(photo_storage):
+    data_by_key = {"event/a.jpg": b"a", "event/b.jpg": b"b", "other-event/c.jpg": b"c"}
 
-    photo_storage.write_file("event/a.jpg", b"second")
+    photo_storage.write_files(data_by_key)
+
+    assert {key: photo_storage.read_file(key) for key in data_by_key} == data_by_key
+
+
+def test_second_write_replaces_the_file(photo_storage):
+    photo_storage.write_files({"event/a.jpg": b"first version"})
+
+    photo_storage.write_files({"event/a.jpg": b"second"})
 
     assert photo_storage.read_file("event/a.jpg") == b"second"
 
@@ -32,7 +40,7 @@ def test_reading_an_unknown_key_raises_missing_file(photo_storage):
 
 
 def test_deleted_file_is_missing_even_if_an_earlier_key_was_unknown(photo_storage):
-    photo_storage.write_file("event/a.jpg", b"a")
+    photo_storage.write_files({"event/a.jpg": b"a"})
 
     photo_storage.delete_files(["event/unknown.jpg", "event/a.jpg"])
 
@@ -42,7 +50,7 @@ def test_deleted_file_is_missing_even_if_an_earlier_key_was_unknown(photo_storag
 
 @pytest.mark.parametrize("keys", [[], ["event/a.jpg"]])
 def test_deleting_files_keeps_the_others(photo_storage, keys):
-    photo_storage.write_file("event/b.jpg", b"b")
+    photo_storage.write_files({"event/b.jpg": b"b"})
 
     photo_storage.delete_files(keys)
 
@@ -50,7 +58,7 @@ def test_deleting_files_keeps_the_others(photo_storage, keys):
 
 
 def test_deleting_more_keys_than_one_s3_request_holds(photo_storage):
-    photo_storage.write_file("event/1000.jpg", b"last")
+    photo_storage.write_files({"event/1000.jpg": b"last"})
 
     photo_storage.delete_files(f"event/{index}.jpg" for index in range(1001))
 
@@ -60,7 +68,7 @@ def test_deleting_more_keys_than_one_s3_request_holds(photo_storage):
 
 @pytest.mark.parametrize("prefix", ["event", "event/"])
 def test_deleting_a_prefix_removes_nested_files(photo_storage, prefix):
-    photo_storage.write_file("event/photo/medium.jpg", b"a")
+    photo_storage.write_files({"event/photo/medium.jpg": b"a"})
 
     photo_storage.delete_prefix(prefix)
 
@@ -69,7 +77,7 @@ def test_deleting_a_prefix_removes_nested_files(photo_storage, prefix):
 
 
 def test_deleting_a_prefix_keeps_an_event_whose_id_starts_the_same(photo_storage):
-    photo_storage.write_file("event-2/a.jpg", b"a")
+    photo_storage.write_files({"event-2/a.jpg": b"a"})
 
     photo_storage.delete_prefix("event")
 
@@ -85,4 +93,4 @@ def test_deleting_the_whole_storage_is_refused(photo_storage, prefix):
 @pytest.mark.parametrize("key", ["../a.jpg", "event/../../a.jpg", "event//a.jpg"])
 def test_key_outside_the_storage_is_refused(photo_storage, key):
     with pytest.raises(ValueError, match="storage key"):
-        photo_storage.write_file(key, b"a")
+        photo_storage.write_files({key: b"a"})

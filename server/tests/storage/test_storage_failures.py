@@ -44,16 +44,16 @@ def test_refused_s3_write_raises_storage_error(create_bucket):
     photo_storage = S3Storage(create_bucket().model_copy(update={"s3_bucket": "unknown-bucket"}))
 
     with pytest.raises(StorageError, match="cannot write"):
-        photo_storage.write_file("event/a.jpg", b"a")
+        photo_storage.write_files({"event/a.jpg": b"a"})
 
 
 def test_write_to_a_full_disk_leaves_only_the_previous_file(tmp_path, monkeypatch):
     photo_storage = DirectoryStorage(tmp_path)
-    photo_storage.write_file("event/a.jpg", b"previous")
+    photo_storage.write_files({"event/a.jpg": b"previous"})
     monkeypatch.setattr(os, "fsync", Mock(side_effect=OSError(errno.ENOSPC, "No space left on device")))
 
     with pytest.raises(StorageError, match="No space left"):
-        photo_storage.write_file("event/a.jpg", b"next")
+        photo_storage.write_files({"event/a.jpg": b"next"})
 
     assert [path.read_bytes() for path in (tmp_path / "event").iterdir()] == [b"previous"]
 
@@ -63,7 +63,7 @@ def test_write_fails_when_the_root_directory_has_disappeared(tmp_path):
     (tmp_path / "volume").rmdir()
 
     with pytest.raises(StorageError, match="cannot write"):
-        photo_storage.write_file("event/a.jpg", b"a")
+        photo_storage.write_files({"event/a.jpg": b"a"})
 
 
 @pytest.mark.parametrize(
@@ -72,7 +72,7 @@ def test_write_fails_when_the_root_directory_has_disappeared(tmp_path):
 )
 def test_unmounted_volume_is_an_outage_and_not_a_missing_file(tmp_path, method_name, argument):
     photo_storage = DirectoryStorage(tmp_path / "volume")
-    photo_storage.write_file("event/a.jpg", b"a")
+    photo_storage.write_files({"event/a.jpg": b"a"})
     (tmp_path / "volume").rename(tmp_path / "unmounted")
 
     with pytest.raises(StorageError, match=r"storage directory .* does not exist"):

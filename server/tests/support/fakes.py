@@ -40,9 +40,10 @@ class FaultyStorage(DirectoryStorage):
 
         self.before_write = raise_for_suffix
 
-    def write_file(self, key, data):
-        self.before_write(key)
-        super().write_file(key, data)
+    def write_files(self, data_by_key):
+        for key, data in data_by_key.items():
+            self.before_write(key)
+            super().write_files({key: data})
 
     def delete_files(self, keys):
         self.require_deletion()
