@@ -20,6 +20,7 @@ from knipsfest.events import routes as event_routes
 from knipsfest.live_updates.sockets import attach_socket_server
 from knipsfest.memberships import routes as membership_routes
 from knipsfest.moderation import routes as moderation_routes
+from knipsfest.multipart_form import MultipartFormRequest
 from knipsfest.openapi import configure_openapi
 from knipsfest.pages import create_pages_blueprint
 from knipsfest.photos import routes as photo_routes
@@ -46,20 +47,22 @@ BLUEPRINTS = [
 ]
 
 
-class BoundedJsonProvider(DefaultJSONProvider):
-    """Parses with pydantic, which refuses deep nesting and lone surrogates with a ValueError, and so with 400."""
-
-    sort_keys = False
+class PydanticJsonProvider(DefaultJSONProvider):
+    """Faster than `json`. Deep nesting and lone surrogates raise a ValueError, and so get status 400."""
 
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
         return pydantic_core.from_json(s, allow_inf_nan=False)
+
+    def response(self, body: object) -> Response:
+        return Response(pydantic_core.to_json(body), mimetype=self.mimetype)
 
 
 def create_app(settings: Settings, services: Services, database: Database | None = None) -> APIFlask:
     """Build the application without connecting to anything. `database` defaults to the one in `settings`."""
     database = database or Database(settings.database_url, settings.database_pool_size)
     app = APIFlask("knipsfest", title="Knipsfest API", version="1.0.0", enable_openapi=False)
-    app.json = BoundedJsonProvider(app)
+    app.json = PydanticJsonProvider(app)
+    app.request_class = MultipartFormRequest
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BYTE_COUNT
 
     register_context(app, settings, services, database)

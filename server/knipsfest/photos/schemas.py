@@ -2,7 +2,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from apiflask.fields import UploadFile
-from pydantic import Field, field_validator
+from pydantic import Field
 
 from knipsfest.photos.models import PhotoStatus
 from knipsfest.schemas import ApiModel, InputInstant, Instant, NextCursor, PageQuery
@@ -18,12 +18,6 @@ class UploadInput(ApiModel):
     file: UploadFile
     upload_id: UUID
     captured_at: InputInstant
-
-    @field_validator("upload_id", "captured_at", mode="before")
-    @classmethod
-    def remove_carriage_return(cls, value: object) -> object:
-        """Werkzeug appends one to the last field if a read of the body ends inside the closing boundary's `--`."""
-        return value.removesuffix("\r") if isinstance(value, str) else value
 
 
 class PhotoQuery(PageQuery):

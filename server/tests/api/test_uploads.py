@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 from PIL import Image
 
+from knipsfest.multipart_form import READ_BYTE_COUNT
 from knipsfest.photos.models import Photo
 from knipsfest.photos.uploads import MAX_FILE_BYTE_COUNT
 from knipsfest.ratings.models import Rating
@@ -252,14 +253,28 @@ def test_missing_form_fields_are_named(author, task):
 
 
 def test_closing_boundary_split_between_two_reads_does_not_corrupt_the_last_field(author, task):
-    read_size = 64 * 1024
     head = b'--b\r\nContent-Disposition: form-data; name="file"; filename="photo.jpg"\r\n\r\n'
     tail = (
         f'\r\n--b\r\nContent-Disposition: form-data; name="uploadId"\r\n\r\n{uuid4()}'
         f'\r\n--b\r\nContent-Disposition: form-data; name="capturedAt"\r\n\r\n{format_hour(1)}\r\n--b-'
     ).encode()
-    body = (head + create_jpeg()).ljust(read_size - len(tail)) + tail + b"-\r\n"
+    body = (head + create_jpeg()).ljust(READ_BYTE_COUNT - len(tail)) + tail + b"-\r\n"
 
     response = author.post(f"/tasks/{task['id']}/photos", data=body, content_type="multipart/form-data; boundary=b")
 
     assert response.status_code == 201
+
+
+@pytest.mark.parametrize(
+    ("content_type", "body"),
+    [
+        ("multipart/form-data", b"--b--\r\n"),
+        ("multipart/form-data; boundary=b", b'--b\r\nContent-Disposition: form-data; name="uploadId"\r\n\r\n12'),
+        ("multipart/form-data; boundary=b", b'--b\r\nContent-Disposition: form-data; name="a"\r\n\r\n\xff\r\n--b--'),
+    ],
+    ids=["no boundary", "no closing boundary", "field is not UTF-8"],
+)
+def test_malformed_form_returns_400(author, task, content_type, body):
+    response = author.post(f"/tasks/{task['id']}/photos", data=body, content_type=content_type)
+
+    assert get_error(response) == (400, "invalid_input")

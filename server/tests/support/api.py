@@ -6,6 +6,7 @@ from io import BytesIO
 from uuid import uuid4
 
 from PIL import Image
+from urllib3 import encode_multipart_formdata
 
 from knipsfest.clock import format_instant
 
@@ -100,12 +101,15 @@ class ApiUser:
         require_json(self.put(f"/memberships/{member.get_membership_id(event)}/block"), 204)
 
     def send_upload(self, task, upload_id=None, captured_at=None, data=None):
-        form = {
-            "file": (BytesIO(create_jpeg() if data is None else data), "photo.jpg"),
-            "uploadId": upload_id or str(uuid4()),
-            "capturedAt": format_instant(captured_at or self.clock.now()),
-        }
-        return self.post(f"/tasks/{task['id']}/photos", data=form)
+        # Unlike Werkzeug's test client, urllib3 delimits an empty file as iOS and Android do.
+        body, content_type = encode_multipart_formdata(
+            {
+                "uploadId": upload_id or str(uuid4()),
+                "capturedAt": format_instant(captured_at or self.clock.now()),
+                "file": ("photo.jpg", create_jpeg() if data is None else data),
+            }
+        )
+        return self.post(f"/tasks/{task['id']}/photos", data=body, content_type=content_type)
 
     def upload_photo(self, task, **options):
         return require_json(self.send_upload(task, **options), 201)
