@@ -1,6 +1,7 @@
 """The one source of the current time."""
 
 from datetime import UTC, datetime
+from functools import lru_cache
 from typing import Protocol
 
 
@@ -14,6 +15,8 @@ class SystemClock:
         return datetime.now(UTC)
 
 
+# Responses repeat the same task windows, upload times and URL expiry for every member.
+@lru_cache(maxsize=4096)
 def format_instant(instant: datetime) -> str:
     """Format `instant` as JavaScript's `toISOString` does: UTC with milliseconds."""
     return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")

@@ -4,7 +4,19 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
-from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    URL,
+    ColumnElement,
+    DateTime,
+    Engine,
+    Enum,
+    Integer,
+    MetaData,
+    Text,
+    create_engine,
+    literal_column,
+    make_url,
+)
 from sqlalchemy.orm import DeclarativeBase, sessionmaker
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -28,6 +40,11 @@ class Base(DeclarativeBase):
             StrEnum, native_enum=False, length=20, values_callable=lambda members: [member.value for member in members]
         ),
     }
+
+
+def inline_integer(value: int) -> ColumnElement[int]:
+    """Return `value` as SQL text. With a parameter as its limit, PostgreSQL plans a statement again for each run."""
+    return literal_column(str(value), Integer)
 
 
 def parse_database_url(database_url: str) -> URL:

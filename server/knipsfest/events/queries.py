@@ -6,6 +6,7 @@ from sqlalchemy import func, select, tuple_
 
 from knipsfest.access import Member, require_host, require_member
 from knipsfest.context import Context
+from knipsfest.database import inline_integer
 from knipsfest.events.models import Event
 from knipsfest.events.schemas import EventPage, EventSchema, EventStatistics
 from knipsfest.memberships.models import IS_ACTIVE, Membership
@@ -33,12 +34,12 @@ SELECT_HOST_NAME = (
     .where(Event.id == EVENT_ID, Membership.user_id == Event.host_id)
 )
 SELECT_OWN_PHOTOS = photo_queries.SELECT_PHOTOS.where(IS_OWN, IS_READY)
-SELECT_NEWEST_PHOTO = photo_queries.SELECT_VISIBLE_PHOTOS.order_by(*photo_queries.NEWEST_FIRST).limit(1)
+SELECT_NEWEST_PHOTO = photo_queries.SELECT_VISIBLE_PHOTOS.order_by(*photo_queries.NEWEST_FIRST).limit(inline_integer(1))
 SELECT_FIRST_WINNER = (
     photo_queries.SELECT_VISIBLE_PHOTOS.join(Task, Task.id == Photo.task_id)
     .where(IS_WINNER)
     .order_by(Task.position)
-    .limit(1)
+    .limit(inline_integer(1))
 )
 
 

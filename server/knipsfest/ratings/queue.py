@@ -7,6 +7,7 @@ from sqlalchemy import ARRAY, Executable, Uuid, all_, any_, bindparam, exists, f
 
 from knipsfest.access import require_member
 from knipsfest.context import Context
+from knipsfest.database import inline_integer
 from knipsfest.moderation.models import Block, Report
 from knipsfest.photos.models import IS_READY, Photo
 from knipsfest.photos.queries import EVENT_ID, IS_OWN, IS_VISIBLE, SELECT_PHOTOS, VIEWER_ID, fetch_photos, fetch_rows
@@ -20,7 +21,7 @@ ratable_photos = (
     .where(Photo.event_id == EVENT_ID, IS_VISIBLE, ~IS_OWN)
     .where(~exists().where(Rating.photo_id == Photo.id, Rating.rater_membership_id == VIEWER_ID))
     .where(Photo.id != all_(bindparam("excluded_ids", type_=ARRAY(Uuid))))
-    .limit(BATCH_SIZE)
+    .limit(inline_integer(BATCH_SIZE))
 )
 top_photos = ratable_photos.order_by(Photo.queue_priority.desc()).cte()
 tied_photos = ratable_photos.where(

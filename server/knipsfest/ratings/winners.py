@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from knipsfest.access import require_member
 from knipsfest.context import Context
+from knipsfest.database import inline_integer
 from knipsfest.photos.models import Photo
 from knipsfest.photos.queries import EVENT_ID, SELECT_VISIBLE_PHOTOS, fetch_rows, serialize_photos
 from knipsfest.photos.schemas import PhotoSchema
@@ -17,7 +18,9 @@ from knipsfest.users.nicknames import fold_name
 LAST_SHOWN_RANK = 3
 
 SELECT_TASKS = select(Task.id, Task.winner_photo_id).where(Task.event_id == EVENT_ID).order_by(Task.position)
-SELECT_TOP_PHOTOS = SELECT_VISIBLE_PHOTOS.where(Photo.final_rank <= LAST_SHOWN_RANK).order_by(Photo.final_rank)
+SELECT_TOP_PHOTOS = SELECT_VISIBLE_PHOTOS.where(Photo.final_rank <= inline_integer(LAST_SHOWN_RANK)).order_by(
+    Photo.final_rank
+)
 
 
 def get_winners(context: Context, user_id: UUID, event_id: UUID) -> Winners:

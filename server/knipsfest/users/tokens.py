@@ -1,5 +1,6 @@
 """Session tokens. They do not expire, because a token is its user's only identity."""
 
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -16,6 +17,8 @@ def issue_token(secret_key: SecretStr, user_id: UUID) -> str:
     return jwt.encode({"sub": str(user_id)}, load_key(secret_key), ALGORITHM)
 
 
+# The result never changes, and a write needs it twice: for its rate limit and for authentication.
+@lru_cache(maxsize=2048)
 def read_user_id(secret_key: SecretStr, token: str) -> UUID | None:
     """Return the user id in `token`, or None if the token is invalid. The user may have been deleted since."""
     try:
