@@ -89,6 +89,27 @@ test('a vertical swipe closes the viewer', async ({ api, openPhone }) => {
     await expect(page.getByRole('tab', { name: 'Gallery' })).toBeVisible();
 });
 
+test('the gallery mounts no further cells while the viewer covers it', async ({ api, openPhone }) => {
+    const host = await api.createUser('Lena');
+    const tasks = Array.from({ length: 30 }, (_task, index) => ({ title: `Task ${index + 1}` }));
+    const event = await api.createEvent(host, { tasks });
+    for (const nickname of ['Tom', 'Marie']) {
+        const guest = await api.createGuest(nickname, event);
+        for (const task of event.tasks) {
+            await api.uploadPhoto(guest, task);
+        }
+    }
+    const { page } = await openPhone({ token: host.token });
+    await openEvent(page, event);
+    await selectTab(page, 'gallery');
+    const cells = page.getByRole('button', { name: /^Photo by/, includeHidden: true });
+
+    await cells.first().click();
+
+    await expect(page.getByText('1 of 60')).toBeVisible();
+    expect(await cells.count()).toBeLessThan(30);
+});
+
 test('a tap hides the controls', async ({ api, openPhone }) => {
     const { page } = await openGallery(api, openPhone);
     await openPhoto(page, 'Photo by Marie');

@@ -33,6 +33,14 @@
             textarea {
                 outline: none;
             }
+            /*
+             * A phone keeps the layout of a covered screen. React Navigation's web stack sets `display: none`, under
+             * which FlashList measures every cell as 0 px high and mounts all of them.
+             */
+            [aria-hidden='true'][style*='display: none'] {
+                display: flex !important;
+                visibility: hidden;
+            }
         </style>
     </head>
     <body>

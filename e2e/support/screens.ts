@@ -33,7 +33,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
         Array.from(document.images).every((image) => {
             const { top, bottom, left, right } = image.getBoundingClientRect();
             const isInViewport = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
-            return image.complete || !image.checkVisibility() || !isInViewport;
+            return image.complete || !image.checkVisibility({ visibilityProperty: true }) || !isInViewport;
         }),
     );
     await page.waitForTimeout(SETTLE_DELAY_MS);
