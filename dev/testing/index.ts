@@ -16,5 +16,6 @@ export {
 export { createGuestPhone, createHostPhone, type Phone } from './phone';
 export { renderApp } from './renderApp';
 export { EVENT_REQUEST, PHOTO_LIST_REQUEST, UPLOAD_REQUEST } from './requestPatterns';
+export { trackRenders } from './trackRenders';
 export { UploadQueueHarness } from './UploadQueueHarness';
 export { pressButton, pressText, selectTab, takePhoto } from './userActions';

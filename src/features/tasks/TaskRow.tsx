@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Task } from '../../api/types';
@@ -37,7 +38,7 @@ function useFitsBesideThumbnail(title: string): boolean {
     return getLongestWordLength(title) <= maxWordLength;
 }
 
-export function TaskRow({ task, state, isHighlighted, onOpenCamera }: TaskRowProps) {
+export const TaskRow = memo(function TaskRow({ task, state, isHighlighted, onOpenCamera }: TaskRowProps) {
     const { t } = useTranslation();
     const navigation = useAppNavigation();
     const entry = useTaskUploadEntry(task.id);
@@ -90,7 +91,7 @@ export function TaskRow({ task, state, isHighlighted, onOpenCamera }: TaskRowPro
             )}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: { gap: spacing.sm },

@@ -1,8 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { advanceAppTime, createGuestPhone, InMemoryServer, pressButton, takePhoto } from '../../../dev/testing';
+import {
+    addPhotoBy,
+    advanceAppTime,
+    createGuestPhone,
+    InMemoryServer,
+    pressButton,
+    selectTab,
+    takePhoto,
+    trackRenders,
+} from '../../../dev/testing';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/duration';
 import { TaskStateChip } from './TaskStateChip';
+import { TaskThumbnail } from './TaskThumbnail';
 
 test('rows show an open, an upcoming and a closed task', async () => {
     const now = Date.now();
@@ -89,16 +99,45 @@ test('a countdown tick re-renders only its chip', async () => {
     const tasks = [{ title: 'The first dance' }, { title: 'Sparklers', opensAt: Date.now() + HOUR_MS }];
     await createGuestPhone({ tasks }).openEvent();
     await advanceAppTime(5 * SECOND_MS);
-    // An element receives a new props object whenever the component that creates it renders.
-    const propsByElement = new Map(screen.UNSAFE_root.findAll(() => true).map((element) => [element, element.props]));
+    const getRerenderedElements = trackRenders();
 
     await advanceAppTime(SECOND_MS);
 
     const countdown = screen.getByText(/^Upcoming/);
     const chipElements = screen.UNSAFE_getAllByType(TaskStateChip)[1].findAll(() => true);
-    const rerenderedElements = [...propsByElement].flatMap(([element, props]) =>
-        element.props === props ? [] : [element],
-    );
+    const rerenderedElements = getRerenderedElements();
     expect(rerenderedElements.includes(countdown)).toBe(true);
     expect(rerenderedElements.filter((element) => !chipElements.includes(element)).map(({ type }) => type)).toEqual([]);
+});
+
+/** Returns a function that lists the titles of the rows which have re-rendered since this call. */
+function trackRowRenders(): () => string[] {
+    const getRerenderedElements = trackRenders();
+    return () =>
+        getRerenderedElements()
+            .filter(({ type }) => type === TaskThumbnail)
+            .map(({ props }) => props.task.title);
+}
+
+test('a change of tab re-renders no row', async () => {
+    await createGuestPhone().openEvent();
+    await advanceAppTime(5 * SECOND_MS);
+    const getRerenderedTitles = trackRowRenders();
+
+    await selectTab('Gallery');
+
+    expect(screen.getByRole('tab', { name: 'Gallery' })).toBeSelected();
+    expect(getRerenderedTitles()).toEqual([]);
+});
+
+test('another guest’s photo re-renders only the row of its task', async () => {
+    const phone = createGuestPhone();
+    await phone.openEvent();
+    await advanceAppTime(5 * SECOND_MS);
+    const getRerenderedTitles = trackRowRenders();
+
+    act(() => void addPhotoBy(phone, 'Marie', 1));
+
+    await screen.findByText('1 photo');
+    expect(getRerenderedTitles()).toEqual(['Best dance move']);
 });

@@ -1,5 +1,5 @@
 import ImageIcon from 'lucide-react-native/icons/image';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import type { Task } from '../../api/types';
 import { Button } from '../../components/molecules/Button';
@@ -21,13 +21,16 @@ export function useOpenCamera(choosePhoto: (task: Task) => void): OpenCamera {
     const navigation = useAppNavigation();
     const [denial, setDenial] = useState<{ task: Task; step: 'explaining' | 'choosing' } | null>(null);
 
-    async function openCamera(task: Task) {
-        if ((await cameraPermission.request()) === 'granted') {
-            navigation.navigate('Camera', { eventId: task.eventId, taskId: task.id });
-        } else {
-            setDenial({ task, step: 'explaining' });
-        }
-    }
+    const openCamera = useCallback(
+        async (task: Task) => {
+            if ((await cameraPermission.request()) === 'granted') {
+                navigation.navigate('Camera', { eventId: task.eventId, taskId: task.id });
+            } else {
+                setDenial({ task, step: 'explaining' });
+            }
+        },
+        [cameraPermission, navigation],
+    );
 
     // iOS cannot present the photo picker while the sheet is still on screen.
     function openLibraryIfChosen() {
