@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Event } from '../../api/types';
@@ -17,7 +17,11 @@ export interface TaskFilterChipsProps {
 /** Keeps part of the preceding chip in view. */
 const SCROLL_MARGIN = 56;
 
-export function TaskFilterChips({ event, selectedTaskId, onSelect }: TaskFilterChipsProps) {
+export const TaskFilterChips = memo(function TaskFilterChips({
+    event,
+    selectedTaskId,
+    onSelect,
+}: TaskFilterChipsProps) {
     const { t } = useTranslation();
     const scrollView = useRef<ScrollView>(null);
     const chipOffsets = useRef(new Map<string | undefined, number>());
@@ -65,7 +69,7 @@ export function TaskFilterChips({ event, selectedTaskId, onSelect }: TaskFilterC
             </ScrollView>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },

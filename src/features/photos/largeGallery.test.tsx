@@ -3,12 +3,18 @@ import { Image } from 'expo-image';
 
 import {
     addPhotoBy,
+    advanceAppTime,
     createGuestPhone,
     getCellLabels,
     openGallery,
     PHOTO_LIST_REQUEST,
+    pressText,
     scrollGrid,
+    selectTab,
+    trackRenders,
 } from '../../../dev/testing';
+import { SECOND_MS } from '../../utils/duration';
+import { PhotoImage } from './PhotoImage';
 import { PHOTO_PAGE_SIZE } from './photoListQueries';
 
 const ROW_HEIGHT = 130;
@@ -37,6 +43,13 @@ async function openLargeGallery({ pageCount }) {
     return { ...fixture, services };
 }
 
+/** Returns a function that counts the grid's cells which have re-rendered since this call. */
+function trackCellRenders(): () => number {
+    const cellImages = screen.getByTestId('photo-grid').findAllByType(PhotoImage);
+    const getRerenderedElements = trackRenders();
+    return () => getRerenderedElements().filter((element) => cellImages.includes(element)).length;
+}
+
 describe('with 9,000 photos', () => {
     test('fewer than 60 cells are mounted after scrolling through four pages', async () => {
         await openLargeGallery({ pageCount: 4 });
@@ -62,6 +75,49 @@ describe('with 9,000 photos', () => {
         await screen.findByText('61 of 9,000');
         const images = screen.getByTestId('pager').findAllByType(Image);
         expect(new Set(images.map(({ props }) => props.recyclingKey)).size).toBe(3);
+    });
+
+    test('opening the viewer requests no page, although four are loaded', async () => {
+        const { server } = await openLargeGallery({ pageCount: 4 });
+        server.requests.length = 0;
+
+        fireEvent.press(screen.getByLabelText('Photo by Guest 181'));
+
+        await screen.findByText('181 of 9,000');
+        await advanceAppTime(SECOND_MS);
+        expect(server.findRequests(PHOTO_LIST_REQUEST)).toHaveLength(0);
+    });
+
+    test('opening the viewer re-renders no cell', async () => {
+        await openLargeGallery({ pageCount: 4 });
+        const countRerenderedCells = trackCellRenders();
+
+        fireEvent.press(screen.getByLabelText('Photo by Guest 181'));
+
+        await screen.findByText('181 of 9,000');
+        expect(countRerenderedCells()).toBe(0);
+    });
+
+    test('opening the rating queue re-renders no cell', async () => {
+        await openLargeGallery({ pageCount: 4 });
+        const countRerenderedCells = trackCellRenders();
+        await selectTab('Tasks');
+
+        await pressText('Rate photos');
+
+        await screen.findByText('1 of 9,000');
+        expect(countRerenderedCells()).toBe(0);
+    });
+
+    test('a change of tab re-renders no filter chip', async () => {
+        await openLargeGallery({ pageCount: 1 });
+        const getRerenderedElements = trackRenders();
+
+        await selectTab('Tasks');
+
+        const roles = getRerenderedElements().map(({ props }) => props.role);
+        expect(roles).toContain('tab');
+        expect(roles).not.toContain('radio');
     });
 
     test('one rating renders only that photo again, in the grid and in the viewer', async () => {
