@@ -1,8 +1,12 @@
-"""The access checks with which every service function starts."""
+"""The access checks with which every service function starts.
+
+Each refuses a deleted user with 401. An active membership proves that its user exists, so a member needs no lookup.
+"""
 
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cache
+from typing import NoReturn
 from uuid import UUID
 
 from sqlalchemy import Executable, and_, bindparam, select
@@ -20,7 +24,7 @@ from knipsfest.users.models import User
 
 SELECT_EVENT_AND_MEMBERSHIP = (
     select(Event, Membership)
-    .outerjoin(Membership, and_(Membership.event_id == Event.id, Membership.user_id == bindparam("user_id"), IS_ACTIVE))
+    .join(Membership, and_(Membership.event_id == Event.id, Membership.user_id == bindparam("user_id"), IS_ACTIVE))
     .where(Event.id == bindparam("event_id"))
     .execution_options(populate_existing=True)
 )
@@ -78,7 +82,11 @@ def require_member_by_child(
     context: Context, user_id: UUID, model: EventChild, row_id: UUID, lock_mode: LockMode | None = None
 ) -> Member:
     """`require_member` for the event that a task, photo or membership belongs to."""
-    return load_member(context, user_id, find_event_id(context, model, row_id, lock_mode), lock_mode)
+    event_id = find_event_id(context, model, row_id, lock_mode)
+    if event_id is None:
+        require_user(context, user_id)
+        raise create_not_found_error(model, row_id)
+    return load_member(context, user_id, event_id, lock_mode)
 
 
 def load_member(context: Context, user_id: UUID, event_id: UUID, held_lock_mode: LockMode | None) -> Member:
@@ -87,16 +95,11 @@ def load_member(context: Context, user_id: UUID, event_id: UUID, held_lock_mode:
     The exception is the shared lock, which cannot be upgraded safely; no write under it can change a result once the
     event has ended.
     """
-    session = context.read_session
-    row = session.execute(SELECT_EVENT_AND_MEMBERSHIP, {"user_id": user_id, "event_id": event_id}).first()
+    row = context.read_session.execute(SELECT_EVENT_AND_MEMBERSHIP, {"user_id": user_id, "event_id": event_id}).first()
     if row is None:
-        if session.get(DeletedEvent, event_id) is not None:
-            raise ApiError(404, ErrorCode.EVENT_DELETED, f"event {event_id} was deleted by its host")
-        raise ApiError(404, ErrorCode.EVENT_NOT_FOUND, f"event {event_id} does not exist")
-    event, membership = row
-    if membership is None:
-        raise ApiError(403, ErrorCode.ACCESS_DENIED, f"caller has no active membership in event {event_id}")
+        refuse_access(context, user_id, event_id)
 
+    event, membership = row
     member = Member(event, membership, context.now())
     if event.is_finalization_due(member.now) and held_lock_mode is not LockMode.SHARED:
         finalize_event(context, event_id)
@@ -104,6 +107,16 @@ def load_member(context: Context, user_id: UUID, event_id: UUID, held_lock_mode:
             context.commit_transaction()
             return load_member(context, user_id, event_id, None)
     return member
+
+
+def refuse_access(context: Context, user_id: UUID, event_id: UUID) -> NoReturn:
+    """Raise the reason why the user has no active membership in the event."""
+    require_user(context, user_id)
+    if context.read_session.get(Event, event_id) is not None:
+        raise ApiError(403, ErrorCode.ACCESS_DENIED, f"caller has no active membership in event {event_id}")
+    if context.read_session.get(DeletedEvent, event_id) is not None:
+        raise ApiError(404, ErrorCode.EVENT_DELETED, f"event {event_id} was deleted by its host")
+    raise ApiError(404, ErrorCode.EVENT_NOT_FOUND, f"event {event_id} does not exist")
 
 
 def require_host(context: Context, user_id: UUID, event_id: UUID, lock_mode: LockMode | None = None) -> Member:
@@ -122,17 +135,22 @@ def build_event_id_query(model: EventChild, lock_mode: LockMode | None) -> Execu
     return query if lock_mode is None else query.add_columns(build_lock_call(model.event_id, lock_mode))
 
 
-def find_event_id(context: Context, model: EventChild, row_id: UUID, lock_mode: LockMode | None = None) -> UUID:
-    """Return the id of the row's event, or raise 404. With a `lock_mode`, the same statement locks that event."""
+def find_event_id(context: Context, model: EventChild, row_id: UUID, lock_mode: LockMode | None = None) -> UUID | None:
+    """Return the id of the row's event. With a `lock_mode`, the same statement locks that event."""
     session = context.read_session if lock_mode is None else context.session
     event_id: UUID | None = session.connection().scalar(build_event_id_query(model, lock_mode), {"id": row_id})
-    if event_id is None:
-        raise create_not_found_error(model, row_id)
     return event_id
 
 
 def create_unknown_user_error(user_id: UUID) -> ApiError:
     return ApiError(401, ErrorCode.INVALID_TOKEN, f"user {user_id} does not exist")
+
+
+def require_user(context: Context, user_id: UUID) -> User:
+    user = context.read_session.get(User, user_id)
+    if user is None:
+        raise create_unknown_user_error(user_id)
+    return user
 
 
 def lock_user(context: Context, user_id: UUID) -> User:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from zipstream import ZipStream  # type: ignore[import-untyped]  # zipstream-ng has no type information.
 
-from knipsfest.access import Member, require_member
+from knipsfest.access import Member, require_member, require_user
 from knipsfest.archives.names import UniquePaths, sanitize_name
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
@@ -16,7 +16,6 @@ from knipsfest.photos.models import Photo
 from knipsfest.photos.queries import AUTHOR_NAME, IS_WINNER, SELECT_VISIBLE_PHOTOS, SELECTION_CONDITIONS, fetch_rows
 from knipsfest.photos.schemas import PhotoSelection
 from knipsfest.tasks.models import Task
-from knipsfest.users.models import User
 
 WINNER_MARKS = {"en": "Winner", "de": "Gewinner"}
 
@@ -44,7 +43,7 @@ def create_archive(context: Context, user_id: UUID, event_id: UUID, selection: P
     member.require_unexpired_photos()
     if selection is PhotoSelection.WINNERS:
         member.require_results()
-    paths_by_photo_id = _assign_paths(context, member, selection, context.read_session.get_one(User, user_id).locale)
+    paths_by_photo_id = _assign_paths(context, member, selection, require_user(context, user_id).locale)
     file_name = sanitize_name(member.event.name, fallback="Knipsfest") + ".zip"
     chunks = _stream_archive(context, member.membership.id, paths_by_photo_id)
     context.close_session()

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select, tuple_
 
-from knipsfest.access import Member, require_host, require_member
+from knipsfest.access import Member, require_host, require_member, require_user
 from knipsfest.context import Context
 from knipsfest.database import inline_integer
 from knipsfest.events.models import Event
@@ -48,6 +48,7 @@ def get_event(context: Context, user_id: UUID, event_id: UUID) -> EventSchema:
 
 
 def list_events(context: Context, user_id: UUID, query: PageQuery) -> EventPage:
+    require_user(context, user_id)
     statement = (
         select(Event, Membership)
         .join(Membership, Membership.event_id == Event.id)

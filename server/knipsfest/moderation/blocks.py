@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from knipsfest.access import require_member_by_child
+from knipsfest.access import require_member_by_child, require_user
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
 from knipsfest.events.locks import LockMode
@@ -38,6 +38,7 @@ def unblock_member(context: Context, user_id: UUID, membership_id: UUID) -> None
 
 
 def list_blocks(context: Context, user_id: UUID) -> BlockList:
+    require_user(context, user_id)
     own_membership_ids = select(Membership.id).where(Membership.user_id == user_id).correlate(None)
     rows = context.read_session.execute(
         select(Membership.id, Membership.display_name, Event.id, Event.name)

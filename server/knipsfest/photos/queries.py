@@ -42,7 +42,7 @@ AUTHOR_NAME = select(Membership.display_name).where(Membership.id == Photo.autho
 CALLER_STARS = (
     select(Rating.stars).where(Rating.photo_id == Photo.id, Rating.rater_membership_id == VIEWER_ID).correlate(Photo)
 )
-SELECT_PHOTOS = select(
+PHOTO_COLUMNS = (
     Photo.id,
     Photo.task_id,
     Photo.status,
@@ -55,9 +55,10 @@ SELECT_PHOTOS = select(
     Photo.rating_count,
     Photo.star_sum,
     Photo.final_rank,
-    AUTHOR_NAME.label("author_name"),
-    CALLER_STARS.label("caller_stars"),
-).where(Photo.event_id == EVENT_ID)
+)
+SELECT_PHOTOS = select(*PHOTO_COLUMNS, AUTHOR_NAME.label("author_name"), CALLER_STARS.label("caller_stars")).where(
+    Photo.event_id == EVENT_ID
+)
 SELECT_VISIBLE_PHOTOS = SELECT_PHOTOS.where(IS_VISIBLE)
 SELECT_VISIBLE_PHOTO = SELECT_VISIBLE_PHOTOS.where(Photo.id == bindparam("photo_id"))
 

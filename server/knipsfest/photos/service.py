@@ -74,6 +74,8 @@ def delete_photo(context: Context, user_id: UUID, photo_id: UUID) -> None:
 
 def delete_photo_as_operator(context: Context, photo_id: UUID) -> None:
     event_id = find_event_id(context, Photo, photo_id)
+    if event_id is None:
+        raise create_not_found_error(Photo, photo_id)
     finalize_event(context, event_id)
     require_ready_photo(context, photo_id)
     remove_photos(context, event_id, Photo.id == photo_id)

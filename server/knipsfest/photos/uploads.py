@@ -6,10 +6,10 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import Text, and_, bindparam, exists, null, select
 from sqlalchemy.dialects.postgresql import insert
 
-from knipsfest.access import Member, create_not_found_error, require_member, require_member_by_child
+from knipsfest.access import Member, create_not_found_error, require_member, require_member_by_child, require_user
 from knipsfest.clock import format_instant
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
@@ -20,10 +20,10 @@ from knipsfest.photos.images import ProcessedImage, TooManyPixelsError, Unsuppor
 from knipsfest.photos.models import IS_READY, Photo, PhotoStatus
 from knipsfest.photos.queries import (
     IS_OWN,
+    PHOTO_COLUMNS,
     SELECT_PHOTOS,
     VIEWER_ID,
     PhotoRow,
-    fetch_photos,
     fetch_rows,
     serialize_photos,
 )
@@ -38,14 +38,20 @@ from knipsfest.tasks.windows import Window, is_upload_in_time
 MAX_FILE_BYTE_COUNT = 8 * 1024 * 1024
 
 IS_OWN_IN_TASK = and_(IS_OWN, Photo.task_id == bindparam("task_id"))
-SELECT_TASK = select(Task.event_id, Task.opens_at, Task.closes_at).where(Task.id == bindparam("task_id"))
+IS_UPLOAD_ID_USED = exists().where(Photo.upload_id == bindparam("upload_id")).label("is_upload_id_used")
+SELECT_TASK = select(Task.event_id, Task.opens_at, Task.closes_at, IS_UPLOAD_ID_USED).where(
+    Task.id == bindparam("task_id")
+)
 SELECT_EARLIER_UPLOADS = SELECT_PHOTOS.add_columns(Photo.captured_at).where(IS_OWN_IN_TASK)
-SELECT_PHOTO = SELECT_PHOTOS.where(Photo.id == bindparam("photo_id"))
 LOCK_MEMBERSHIP = select(Membership.id).where(Membership.id == VIEWER_ID).with_for_update(key_share=True)
 LOCK_CURRENT_PHOTO = (
     select(Photo.id, Photo.rating_count).where(IS_OWN_IN_TASK, IS_READY).with_for_update(key_share=True)
 )
-INSERT_PHOTO = insert(Photo).on_conflict_do_nothing(index_elements=[Photo.upload_id]).returning(Photo.id)
+INSERT_PHOTO = (
+    insert(Photo)
+    .on_conflict_do_nothing(index_elements=[Photo.upload_id])
+    .returning(*PHOTO_COLUMNS, bindparam("author_name", type_=Text).label("author_name"), null().label("caller_stars"))
+)
 
 
 @dataclass(frozen=True)
@@ -66,14 +72,17 @@ def upload_photo(context: Context, user_id: UUID, upload: Upload) -> UploadResul
     arrived_at = context.now()
     upload = replace(upload, captured_at=min(upload.captured_at, arrived_at))
 
-    task = context.read_session.connection().execute(SELECT_TASK, {"task_id": upload.task_id}).first()
+    parameters = {"task_id": upload.task_id, "upload_id": upload.upload_id}
+    task = context.read_session.connection().execute(SELECT_TASK, parameters).first()
     if task is None:
+        require_user(context, user_id)
         raise create_not_found_error(Task, upload.task_id)
     member = require_member(context, user_id, task.event_id)
     member.require_unexpired_photos()
-    earlier_uploads = fetch_rows(context, member, SELECT_EARLIER_UPLOADS, task_id=upload.task_id)
-    if replay := find_replay(context, member, upload, earlier_uploads):
-        return replay
+    if task.is_upload_id_used:
+        earlier_uploads = fetch_rows(context, member, SELECT_EARLIER_UPLOADS, task_id=upload.task_id)
+        if replay := find_replay(context, member, upload, earlier_uploads):
+            return replay
     require_open_window(Window(task.opens_at, task.closes_at), upload, arrived_at)
     event_id = member.event.id
     context.close_session()
@@ -97,8 +106,8 @@ def find_replay(
     context: Context, member: Member, upload: Upload, earlier_uploads: Sequence[PhotoRow]
 ) -> UploadResult | None:
     """Return the photo, of any status, that has the same upload id."""
-    photos = serialize_photos(context, member, [row for row in earlier_uploads if row.upload_id == upload.upload_id])
-    return UploadResult(photos[0], is_replay=True) if photos else None
+    rows = [row for row in earlier_uploads if row.upload_id == upload.upload_id]
+    return UploadResult(serialize_photos(context, member, rows)[0], is_replay=True) if rows else None
 
 
 def require_open_window(window: Window, upload: Upload, arrived_at: datetime) -> None:
@@ -141,6 +150,7 @@ def commit_photo(
         "event_id": member.event.id,
         "task_id": upload.task_id,
         "author_membership_id": member.membership.id,
+        "author_name": member.membership.display_name,
         "upload_id": upload.upload_id,
         "status": PhotoStatus.READY,
         "width": image.width,
@@ -151,9 +161,10 @@ def commit_photo(
         "uploaded_at": arrived_at,
         "queue_priority": UNRATED_PRIORITY,
     }
-    if context.session.connection().scalar(INSERT_PHOTO, values) is None:
+    inserted_rows = context.session.connection().execute(INSERT_PHOTO, values).all()
+    if not inserted_rows:
         raise ApiError(409, ErrorCode.UPLOAD_ID_CONFLICT, f"uploadId {upload.upload_id} belongs to another upload")
-    [photo] = fetch_photos(context, member, SELECT_PHOTO, photo_id=photo_id)
+    [photo] = serialize_photos(context, member, inserted_rows)
     change_photo_count(context, upload.task_id, 1)
     context.publish_change(member.event.id, "photos")
     context.commit_transaction()

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from knipsfest.access import Member, create_unknown_user_error, lock_user
+from knipsfest.access import Member, lock_user, require_user
 from knipsfest.context import Context
 from knipsfest.events.models import Event
 from knipsfest.events.service import erase_event
@@ -22,10 +22,7 @@ def create_session(context: Context, session_input: SessionInput) -> SessionSche
 
 
 def get_user(context: Context, user_id: UUID) -> UserSchema:
-    user = context.read_session.get(User, user_id)
-    if user is None:
-        raise create_unknown_user_error(user_id)
-    return serialize_user(context, user)
+    return serialize_user(context, require_user(context, user_id))
 
 
 def update_user(context: Context, user_id: UUID, patch: UserPatch) -> UserSchema:

@@ -57,7 +57,7 @@ BODIES = USER_OPERATIONS | MEMBER_OPERATIONS | HOST_OPERATIONS
 
 
 def get_expected_errors(operation):
-    expected_errors = {"no token": (401, "invalid_token")}
+    expected_errors = {"no token": (401, "invalid_token"), "deleted user": (401, "invalid_token")}
     if operation not in USER_OPERATIONS:
         expected_errors["host of another event"] = expected_errors["removed guest"] = (403, "access_denied")
     if operation in HOST_OPERATIONS:
@@ -74,8 +74,11 @@ def create_caller_tokens(host, guest, event, create_user, create_guest):
     other_host.create_event()
     removed_guest = create_guest("Rudi")
     host.remove_member(event, removed_guest)
+    deleted_user = create_guest("Dora")
+    deleted_user.delete("/me")
     return {
         "no token": None,
+        "deleted user": deleted_user.token,
         "host of another event": other_host.token,
         "removed guest": removed_guest.token,
         "guest": guest.token,
@@ -107,6 +110,13 @@ def test_operation_refuses_every_caller_without_access(operation, tokens, send_o
     errors = {caller: get_error(send_operation(operation, tokens[caller])) for caller in expected_errors}
 
     assert errors == expected_errors
+
+
+@pytest.mark.parametrize("operation", [*MEMBER_OPERATIONS, *HOST_OPERATIONS])
+def test_deleted_host_gets_401_although_the_event_is_gone_too(operation, host, send_operation):
+    host.delete("/me")
+
+    assert get_error(send_operation(operation, host.token)) == (401, "invalid_token")
 
 
 def test_openapi_file_matches_the_routes(app):

@@ -61,7 +61,7 @@ def create_populated_event(request, host, create_user):
     return event
 
 
-@pytest.mark.parametrize(("path", "expected_count"), [("", 6), ("/photos", 3), ("/rating-queue", 5), ("/winners", 4)])
+@pytest.mark.parametrize(("path", "expected_count"), [("", 5), ("/photos", 2), ("/rating-queue", 4), ("/winners", 3)])
 def test_read_runs_a_constant_number_of_statements(guest, event, clock, run_jobs, path, expected_count):
     if path == "/winners":
         clock.set_time(ENDS_AT)
@@ -93,14 +93,14 @@ def test_rating_runs_a_constant_number_of_statements(guest, photo):
     with record_statements() as statements:
         guest.rate_photo(photo, 5)
 
-    assert len(statements) == 7
+    assert len(statements) == 6
 
 
 def test_upload_runs_a_constant_number_of_statements(guest, task):
     with record_statements() as statements:
         guest.upload_photo(task)
 
-    assert len(statements) == 11
+    assert len(statements) == 8
 
 
 def test_media_request_runs_one_statement(client, photo):
@@ -188,13 +188,14 @@ def test_connection_lost_before_the_rollback_does_not_change_the_response(author
 
 
 def test_service_recovers_after_postgresql_drops_every_connection(host, database):
-    host.patch("/me", {})
+    host.get("/me")
     terminate_other_connections(database)
 
-    statuses = [host.patch("/me", {}).status_code for _ in range(3)]
+    read_statuses = [host.get("/me").status_code for _ in range(2)]
+    write_statuses = [host.patch("/me", {}).status_code for _ in range(2)]
 
     # Each of the two pools fails once and then replaces its connections.
-    assert statuses == [503, 503, 200]
+    assert (read_statuses, write_statuses) == ([503, 200], [503, 200])
 
 
 def test_failed_statement_is_logged_without_its_parameters(client, database, caplog):
