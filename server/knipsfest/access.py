@@ -6,7 +6,7 @@ Each refuses a deleted user with 401. An active membership proves that its user 
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cache
-from typing import NoReturn
+from typing import Literal, NoReturn
 from uuid import UUID
 
 from sqlalchemy import Executable, and_, bindparam, select
@@ -14,7 +14,7 @@ from sqlalchemy import Executable, and_, bindparam, select
 from knipsfest.clock import format_instant
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
-from knipsfest.events.locks import LockMode, build_lock_call, lock_event
+from knipsfest.events.locks import LockMode, build_lock_calls, lock_event
 from knipsfest.events.models import DeletedEvent, Event, EventStatus
 from knipsfest.memberships.models import IS_ACTIVE, Membership, MembershipRole
 from knipsfest.photos.models import Photo
@@ -35,6 +35,7 @@ NOT_FOUND_CODES = {
 }
 
 EventChild = type[Task] | type[Photo] | type[Membership]
+ExclusiveMode = Literal[LockMode.EXCLUSIVE]
 
 
 @dataclass(frozen=True)
@@ -71,10 +72,10 @@ class Member:
             raise ApiError(410, ErrorCode.PHOTOS_EXPIRED, message)
 
 
-def require_member(context: Context, user_id: UUID, event_id: UUID, lock_mode: LockMode | None = None) -> Member:
+def require_member(context: Context, user_id: UUID, event_id: UUID, lock_mode: ExclusiveMode | None = None) -> Member:
     """Return the caller's active membership, or raise 403 or 404. A write passes the `lock_mode` that it needs."""
     if lock_mode is not None:
-        lock_event(context.session, event_id, lock_mode)
+        lock_event(context.session, event_id)
     return load_member(context, user_id, event_id, lock_mode)
 
 
@@ -82,7 +83,8 @@ def require_member_by_child(
     context: Context, user_id: UUID, model: EventChild, row_id: UUID, lock_mode: LockMode | None = None
 ) -> Member:
     """`require_member` for the event that a task, photo or membership belongs to."""
-    event_id = find_event_id(context, model, row_id, lock_mode)
+    session = context.read_session if lock_mode is None else context.session
+    event_id = session.connection().scalar(build_event_id_query(model, lock_mode), {"id": row_id, "user_id": user_id})
     if event_id is None:
         require_user(context, user_id)
         raise create_not_found_error(model, row_id)
@@ -119,7 +121,7 @@ def refuse_access(context: Context, user_id: UUID, event_id: UUID) -> NoReturn:
     raise ApiError(404, ErrorCode.EVENT_NOT_FOUND, f"event {event_id} does not exist")
 
 
-def require_host(context: Context, user_id: UUID, event_id: UUID, lock_mode: LockMode | None = None) -> Member:
+def require_host(context: Context, user_id: UUID, event_id: UUID, lock_mode: ExclusiveMode | None = None) -> Member:
     member = require_member(context, user_id, event_id, lock_mode)
     member.require_host()
     return member
@@ -131,15 +133,9 @@ def create_not_found_error(model: EventChild, row_id: UUID) -> ApiError:
 
 @cache
 def build_event_id_query(model: EventChild, lock_mode: LockMode | None) -> Executable:
+    """Return the query for the id of a row's event. With a `lock_mode` it also locks that event."""
     query = select(model.event_id).where(model.id == bindparam("id"))
-    return query if lock_mode is None else query.add_columns(build_lock_call(model.event_id, lock_mode))
-
-
-def find_event_id(context: Context, model: EventChild, row_id: UUID, lock_mode: LockMode | None = None) -> UUID | None:
-    """Return the id of the row's event. With a `lock_mode`, the same statement locks that event."""
-    session = context.read_session if lock_mode is None else context.session
-    event_id: UUID | None = session.connection().scalar(build_event_id_query(model, lock_mode), {"id": row_id})
-    return event_id
+    return query if lock_mode is None else query.add_columns(*build_lock_calls(model.event_id, lock_mode))
 
 
 def create_unknown_user_error(user_id: UUID) -> ApiError:

@@ -26,7 +26,7 @@ def create_event(context: Context, user_id: UUID, event_input: EventInput) -> Ev
     session = context.session
     user = lock_user(context, user_id)
     event_id = event_input.id or uuid4()
-    lock_event(session, event_id, LockMode.EXCLUSIVE)
+    lock_event(session, event_id)
     existing_event = session.get(Event, event_id)
     if existing_event is not None and existing_event.host_id == user_id:
         return get_event(context, user_id, event_id)

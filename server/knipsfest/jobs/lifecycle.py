@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from knipsfest.context import Context
-from knipsfest.events.locks import LockMode, lock_event
+from knipsfest.events.locks import lock_event
 from knipsfest.events.models import Event
 from knipsfest.jobs.file_deletions import delete_files_after_commit
 from knipsfest.memberships.models import Membership
@@ -35,7 +35,7 @@ def purge_due_events(context: Context) -> None:
 def purge_event(context: Context, event_id: UUID) -> None:
     """Delete the photo rows with their ratings and reports, the blocks, and after the commit the event's files."""
     session = context.session
-    lock_event(session, event_id, LockMode.EXCLUSIVE)
+    lock_event(session, event_id)
     event = session.get(Event, event_id, populate_existing=True)
     if event is None or event.purged_at is not None:
         return

@@ -45,7 +45,7 @@ def lock_joinable_event(context: Context, code_text: str) -> Event:
     session = context.session
     is_joinable = (Event.join_code == parse_join_code(code_text)) & (Event.purge_at > context.now())
     if event_id := session.scalar(select(Event.id).where(is_joinable)):
-        lock_event(session, event_id, LockMode.EXCLUSIVE)
+        lock_event(session, event_id)
         # The host may have reset the code or deleted the event while this transaction waited for the lock.
         if event := session.scalar(select(Event).where(Event.id == event_id, is_joinable)):
             return event

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select, tuple_
 
-from knipsfest.access import Member, create_not_found_error, find_event_id, require_member, require_member_by_child
+from knipsfest.access import Member, create_not_found_error, require_member, require_member_by_child
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
 from knipsfest.events.locks import LockMode
@@ -73,7 +73,7 @@ def delete_photo(context: Context, user_id: UUID, photo_id: UUID) -> None:
 
 
 def delete_photo_as_operator(context: Context, photo_id: UUID) -> None:
-    event_id = find_event_id(context, Photo, photo_id)
+    event_id = context.session.scalar(select(Photo.event_id).where(Photo.id == photo_id))
     if event_id is None:
         raise create_not_found_error(Photo, photo_id)
     finalize_event(context, event_id)

@@ -15,14 +15,12 @@ from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
 from knipsfest.events.locks import LockMode
 from knipsfest.jobs.file_deletions import delete_files_after_commit
-from knipsfest.memberships.models import Membership
 from knipsfest.photos.images import ProcessedImage, TooManyPixelsError, UnsupportedImageError, Variant, process_image
 from knipsfest.photos.models import IS_READY, Photo, PhotoStatus
 from knipsfest.photos.queries import (
     IS_OWN,
     PHOTO_COLUMNS,
     SELECT_PHOTOS,
-    VIEWER_ID,
     PhotoRow,
     fetch_rows,
     serialize_photos,
@@ -43,7 +41,6 @@ SELECT_TASK = select(Task.event_id, Task.opens_at, Task.closes_at, IS_UPLOAD_ID_
     Task.id == bindparam("task_id")
 )
 SELECT_EARLIER_UPLOADS = SELECT_PHOTOS.add_columns(Photo.captured_at).where(IS_OWN_IN_TASK)
-LOCK_MEMBERSHIP = select(Membership.id).where(Membership.id == VIEWER_ID).with_for_update(key_share=True)
 LOCK_CURRENT_PHOTO = (
     select(Photo.id, Photo.rating_count).where(IS_OWN_IN_TASK, IS_READY).with_for_update(key_share=True)
 )
@@ -137,8 +134,7 @@ def commit_photo(
 ) -> UploadResult:
     member = require_member_by_child(context, user_id, Task, upload.task_id, LockMode.SHARED)
     member.require_unexpired_photos()
-    # Serializes this member's uploads, so that of two copies of one request the second is a replay.
-    fetch_rows(context, member, LOCK_MEMBERSHIP)
+    # The lock serializes this member's uploads, so of two copies of one request the second is a replay.
     earlier_uploads = fetch_rows(context, member, SELECT_EARLIER_UPLOADS, task_id=upload.task_id)
     if replay := find_replay(context, member, upload, earlier_uploads):
         return replay

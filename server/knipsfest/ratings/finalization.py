@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Integer, Uuid, bindparam, func, select, update
 
 from knipsfest.context import Context
-from knipsfest.events.locks import LockMode, lock_event
+from knipsfest.events.locks import lock_event
 from knipsfest.events.models import Event
 from knipsfest.photos.models import IS_READY, Photo
 from knipsfest.ratings.ranking import RatedPhoto, rank_photos
@@ -21,7 +21,7 @@ STORE_RANKS = update(Photo).where(Photo.id == RANKS.c.photo_id).values(final_ran
 def finalize_event(context: Context, event_id: UUID) -> None:
     """Store the results if the event has ended and has none yet. Takes the exclusive lock; the caller commits."""
     session = context.session
-    lock_event(session, event_id, LockMode.EXCLUSIVE)
+    lock_event(session, event_id)
     event = session.get(Event, event_id, populate_existing=True)
     if event is None or not event.is_finalization_due(context.now()):
         return

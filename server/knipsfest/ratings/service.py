@@ -2,37 +2,46 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from knipsfest.access import create_not_found_error
 from knipsfest.clock import format_instant
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
 from knipsfest.events.locks import LockMode
 from knipsfest.events.models import Event
 from knipsfest.photos.models import Photo
-from knipsfest.photos.queries import require_visible_photo
+from knipsfest.photos.queries import (
+    AUTHOR_NAME,
+    PHOTO_COLUMNS,
+    SELECT_VISIBLE_PHOTO,
+    VIEWER_ID,
+    fetch_rows,
+    serialize_photos,
+)
 from knipsfest.photos.schemas import PhotoSchema
-from knipsfest.photos.service import require_photo_access, require_ready_photo
+from knipsfest.photos.service import require_photo_access
 from knipsfest.ratings.models import Rating
 from knipsfest.ratings.queue_order import compute_queue_priority
 
-RATED_PHOTO_ID = bindparam("rated_photo_id", type_=Rating.photo_id.type)
-RATER_ID = bindparam("rater_id", type_=Rating.rater_membership_id.type)
-NEW_VALUES = {
-    "stars": bindparam("new_stars", type_=Rating.stars.type),
-    "rated_at": bindparam("now", type_=Rating.rated_at.type),
-}
-# Returns the previous stars, or no row: a SELECT does not see what a statement in its own WITH clause writes.
+NEW_STARS = bindparam("new_stars", type_=Rating.stars.type)
+NEW_VALUES = {"stars": NEW_STARS, "rated_at": bindparam("now", type_=Rating.rated_at.type)}
+RATED_PHOTO_ID = bindparam("rated_photo_id", type_=Photo.id.type)
+
+# After a wait for the row, the counters are read again. `caller_stars` is not, but the caller's lock keeps it current.
+LOCK_VISIBLE_PHOTO = SELECT_VISIBLE_PHOTO.with_for_update(key_share=True, of=Photo)
 UPSERT_RATING = (
-    select(Rating.stars)
-    .where(Rating.photo_id == RATED_PHOTO_ID, Rating.rater_membership_id == RATER_ID)
-    .add_cte(
-        insert(Rating)
-        .values(photo_id=RATED_PHOTO_ID, rater_membership_id=RATER_ID, **NEW_VALUES)
-        .on_conflict_do_update(constraint="pk_ratings", set_=NEW_VALUES)
-        .cte()
-    )
+    insert(Rating)
+    .values(photo_id=RATED_PHOTO_ID, rater_membership_id=VIEWER_ID, **NEW_VALUES)
+    .on_conflict_do_update(constraint="pk_ratings", set_=NEW_VALUES)
+)
+# One statement, because many guests rate the same photo at once and each waits until the previous one has committed.
+STORE_RATING_AND_COUNTERS = (
+    update(Photo)
+    .where(Photo.id == RATED_PHOTO_ID)
+    .add_cte(UPSERT_RATING.cte())
+    .returning(*PHOTO_COLUMNS, AUTHOR_NAME.label("author_name"), NEW_STARS.label("caller_stars"))
 )
 
 
@@ -40,37 +49,39 @@ def rate_photo(context: Context, user_id: UUID, photo_id: UUID, stars: int) -> P
     member = require_photo_access(context, user_id, photo_id, LockMode.SHARED)
     if member.event.are_ratings_locked(member.now):
         raise ApiError(409, ErrorCode.RATINGS_LOCKED, f"event ended at {format_instant(member.event.ends_at)}")
-    photo = require_ready_photo(context, photo_id)
+    locked_rows = fetch_rows(context, member, LOCK_VISIBLE_PHOTO, photo_id=photo_id)
+    if not locked_rows:
+        raise create_not_found_error(Photo, photo_id)
+    [photo] = locked_rows
     if photo.author_membership_id == member.membership.id:
         raise ApiError(409, ErrorCode.OWN_PHOTO, f"caller is the author of photo {photo_id}")
 
-    previous_stars = context.session.connection().scalar(
-        UPSERT_RATING,
-        {"rated_photo_id": photo_id, "rater_id": member.membership.id, "new_stars": stars, "now": member.now},
-    )
-    if previous_stars is None:
-        change_counters(photo, count_difference=1, star_difference=stars)
+    if photo.caller_stars is None:
+        counters = build_counters(photo.rating_count + 1, photo.star_sum + stars)
         context.publish_change(member.event.id, "ratings")
     else:
-        change_counters(photo, count_difference=0, star_difference=stars - previous_stars)
-
-    response = require_visible_photo(context, member, photo_id)
+        counters = build_counters(photo.rating_count, photo.star_sum - photo.caller_stars + stars)
+    rating = {"rated_photo_id": photo_id, "viewer_id": member.membership.id, "new_stars": stars, "now": member.now}
+    rows = context.session.connection().execute(STORE_RATING_AND_COUNTERS, rating | counters).all()
     context.commit_transaction()
-    return response
+    return serialize_photos(context, member, rows)[0]
 
 
 def delete_ratings_by_member(context: Context, event: Event, membership_id: UUID) -> None:
     """The caller holds the event's exclusive lock, has finalized the event if that is due, and commits."""
     is_by_member = Rating.rater_membership_id == membership_id
     if event.finalized_at is None:
-        rated_photos = select(Photo, Rating.stars).join(Rating, Rating.photo_id == Photo.id).where(is_by_member)
-        for photo, stars in context.session.execute(rated_photos).all():
-            change_counters(photo, count_difference=-1, star_difference=-stars)
+        columns = select(Photo.id, Photo.rating_count, Photo.star_sum, Rating.stars).join_from(Rating, Photo)
+        changes = [
+            {"id": row.id, **build_counters(row.rating_count - 1, row.star_sum - row.stars)}
+            for row in context.session.execute(columns.where(is_by_member))
+        ]
+        context.session.execute(update(Photo), changes)
         context.publish_change(event.id, "ratings")
     context.session.execute(delete(Rating).where(is_by_member))
 
 
-def change_counters(photo: Photo, count_difference: int, star_difference: int) -> None:
-    photo.rating_count += count_difference
-    photo.star_sum += star_difference
-    photo.queue_priority = compute_queue_priority(photo.rating_count, photo.star_sum)
+def build_counters(rating_count: int, star_sum: int) -> dict[str, float]:
+    """Return the values of the photo columns that follow the ratings."""
+    queue_priority = compute_queue_priority(rating_count, star_sum)
+    return {"rating_count": rating_count, "star_sum": star_sum, "queue_priority": queue_priority}

@@ -7,7 +7,7 @@ from threading import Thread
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 
 from knipsfest.jobs.lifecycle import finalize_due_events
 from knipsfest.jobs.scheduler import run_job
@@ -89,6 +89,18 @@ def test_latest_of_several_captures_remains(author, event, task, storage):
     assert len(storage.list_keys()) == 3
 
 
+def test_concurrent_ratings_of_one_photo_count_once_per_member(host, create_guest, photo, clock, database):
+    raters = [create_guest() for _ in range(4)]
+
+    run_concurrently([partial(rater.rate_photo, photo, stars) for rater in raters for stars in (1, 2, 3, 4, 5) * 2])
+
+    with database.engine.connect() as connection:
+        stored_stars = connection.scalars(select(Rating.stars)).all()
+    clock.set_time(ENDS_AT)
+    final_photo = host.get_photo(photo)
+    assert (final_photo["ratingCount"], final_photo["avgRating"]) == (4, sum(stored_stars) / 4)
+
+
 def test_exactly_the_accepted_ratings_around_the_end_count(app, host, author, event, create_guest, clock):
     photos = [author.upload_photo(task) for task in event["tasks"]]
     raters = [create_guest() for _ in range(20)]
@@ -122,17 +134,17 @@ def test_exactly_the_accepted_ratings_around_the_end_count(app, host, author, ev
 
 
 def test_finalizer_waits_for_a_rating_in_progress(app, host, guest, event, photo, clock, database, monkeypatch):
-    change_counters = rating_service.change_counters
+    build_counters = rating_service.build_counters
     finalizers = [Thread(target=run_job, args=(app, finalize_due_events)) for _ in range(2)]
 
-    def end_event_and_change_counters(*arguments, **options):
+    def end_event_and_build_counters(*arguments):
         clock.set_time(ENDS_AT)
         for finalizer in finalizers:
             finalizer.start()
         wait_until(lambda: count_lock_waiters(database) == 2 or not any(map(Thread.is_alive, finalizers)))
-        change_counters(*arguments, **options)
+        return build_counters(*arguments)
 
-    monkeypatch.setattr(rating_service, "change_counters", end_event_and_change_counters)
+    monkeypatch.setattr(rating_service, "build_counters", end_event_and_build_counters)
 
     guest.rate_photo(photo, 5)
     for finalizer in finalizers:

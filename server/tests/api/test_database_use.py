@@ -93,14 +93,14 @@ def test_rating_runs_a_constant_number_of_statements(guest, photo):
     with record_statements() as statements:
         guest.rate_photo(photo, 5)
 
-    assert len(statements) == 6
+    assert len(statements) == 4
 
 
 def test_upload_runs_a_constant_number_of_statements(guest, task):
     with record_statements() as statements:
         guest.upload_photo(task)
 
-    assert len(statements) == 8
+    assert len(statements) == 7
 
 
 def test_media_request_runs_one_statement(client, photo):
