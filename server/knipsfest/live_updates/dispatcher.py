@@ -26,10 +26,10 @@ from knipsfest.live_updates.notifications import (
 )
 from knipsfest.memberships.models import IS_ACTIVE, Membership
 
-# A message to 600 sockets costs as much CPU as several uploads, and a photo should be announced within 2 s.
-COALESCING_INTERVAL_SECONDS = 1.5
+# A message to 600 sockets costs more CPU than an upload, and a busy server should announce a photo within 2 s.
+COALESCING_INTERVAL_SECONDS = 1.0
 # Ratings arrive all evening, and the app waits 10 s or more before it refetches their counts anyway.
-INTERVALS_PER_RATING_MESSAGE = 4
+INTERVALS_PER_RATING_MESSAGE = 6
 RECONNECT_DELAY_SECONDS = 1.0
 LISTEN_TIMEOUT_SECONDS = 2
 
