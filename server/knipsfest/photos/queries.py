@@ -22,7 +22,8 @@ from knipsfest.ratings.models import Rating
 
 PhotoRow = Row[*tuple[Any, ...]]
 
-EVENT_ID = bindparam("event_id", type_=Photo.event_id.type)
+# Part of the SQL text, so that each event has its own prepared plans: one made for a small event sorts every photo.
+EVENT_ID = bindparam("event_id", type_=Photo.event_id.type, literal_execute=True)
 VIEWER_ID = bindparam("viewer_id", type_=Membership.id.type)
 
 IS_OWN = Photo.author_membership_id == VIEWER_ID
