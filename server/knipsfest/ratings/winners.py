@@ -31,9 +31,10 @@ def get_winners(context: Context, user_id: UUID, event_id: UUID) -> Winners:
     rows = fetch_rows(context, member, SELECT_TOP_PHOTOS)
     ranked_photos_by_task_id: defaultdict[UUID, list[RankedPhoto]] = defaultdict(list)
     for row, photo in zip(rows, serialize_photos(context, member, rows), strict=True):
-        average = row.star_sum / row.rating_count
-        ranked_photo = RankedPhoto(rank=row.final_rank, photo=photo, avg_rating=average, rating_count=row.rating_count)
-        ranked_photos_by_task_id[row.task_id].append(ranked_photo)
+        ranked_photo = RankedPhoto(
+            rank=row.final_rank, photo=photo, avg_rating=photo.avg_rating, rating_count=photo.rating_count
+        )
+        ranked_photos_by_task_id[photo.task_id].append(ranked_photo)
 
     results = [
         build_task_result(task.id, task.winner_photo_id, ranked_photos_by_task_id[task.id])
@@ -68,9 +69,10 @@ def build_task_result(task_id: UUID, winner_photo_id: UUID | None, ranked_photos
 def build_leaderboard(winning_photos: list[PhotoSchema]) -> list[LeaderboardEntry]:
     """Members with equally many wins share a rank, and the following ranks are skipped: 1, 1, 3."""
     win_counts = Counter((photo.author_membership_id, photo.author_name) for photo in winning_photos)
+    descending_counts = sorted(win_counts.values(), reverse=True)
     entries = [
         LeaderboardEntry(
-            rank=1 + sum(other_count > win_count for other_count in win_counts.values()),
+            rank=1 + descending_counts.index(win_count),
             membership_id=membership_id,
             display_name=display_name,
             win_count=win_count,
