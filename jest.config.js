@@ -26,6 +26,8 @@ function createNodeProject(displayName, directory) {
 module.exports = {
     // The first render of a test file loads and transforms the whole app.
     testTimeout: 60_000,
+    // A worker's memory grows with each test file. At 2 GB, its exit can exceed the 500 ms after which Jest kills it.
+    workerIdleMemoryLimit: '1GB',
     projects: [
         {
             ...commonOptions,
