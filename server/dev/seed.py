@@ -26,7 +26,7 @@ from knipsfest.moderation.reports import report_photo
 from knipsfest.photos.uploads import Upload, upload_photo
 from knipsfest.ratings.service import rate_photo
 from knipsfest.tasks.schemas import TaskInput, TaskSchema
-from knipsfest.tasks.service import list_templates
+from knipsfest.tasks.service import load_templates
 from knipsfest.users.models import User
 
 # A photo gets at least the first half of its row, which is enough to keep its rank.
@@ -46,7 +46,7 @@ class DemoSeeder:
         self.now = clock.now()
         self.photo_files = photo_files
         self.random = Random(1)
-        self.templates = {template.title: template for template in list_templates(self.context, "en").items}
+        self.templates = {template.title: template for template in load_templates(self.context, "en").items}
 
     def add_users(self) -> None:
         for person, user_id in USER_IDS.items():

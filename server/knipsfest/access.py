@@ -73,8 +73,8 @@ class Member:
 
 
 def require_member(context: Context, user_id: UUID, event_id: UUID, lock_mode: ExclusiveMode | None = None) -> Member:
-    """Return the caller's active membership, or raise 403 or 404. A write passes the `lock_mode` that it needs."""
-    if lock_mode is not None:
+    """Return the caller's active membership, or raise 401, 403 or 404. A write passes `LockMode.EXCLUSIVE`."""
+    if lock_mode is LockMode.EXCLUSIVE:
         lock_event(context.session, event_id)
     return load_member(context, user_id, event_id, lock_mode)
 
@@ -82,7 +82,7 @@ def require_member(context: Context, user_id: UUID, event_id: UUID, lock_mode: E
 def require_member_by_child(
     context: Context, user_id: UUID, model: EventChild, row_id: UUID, lock_mode: LockMode | None = None
 ) -> Member:
-    """`require_member` for the event that a task, photo or membership belongs to."""
+    """`require_member` for the event that a task, photo or membership belongs to. It also offers the shared lock."""
     session = context.read_session if lock_mode is None else context.session
     event_id = session.connection().scalar(build_event_id_query(model, lock_mode), {"id": row_id, "user_id": user_id})
     if event_id is None:
@@ -99,7 +99,7 @@ def load_member(context: Context, user_id: UUID, event_id: UUID, held_lock_mode:
     """
     row = context.read_session.execute(SELECT_EVENT_AND_MEMBERSHIP, {"user_id": user_id, "event_id": event_id}).first()
     if row is None:
-        refuse_access(context, user_id, event_id)
+        raise_access_error(context, user_id, event_id)
 
     event, membership = row
     member = Member(event, membership, context.now())
@@ -107,11 +107,12 @@ def load_member(context: Context, user_id: UUID, event_id: UUID, held_lock_mode:
         finalize_event(context, event_id)
         if held_lock_mode is None:
             context.commit_transaction()
+            # `event` came from the read session, so it lacks the result.
             return load_member(context, user_id, event_id, None)
     return member
 
 
-def refuse_access(context: Context, user_id: UUID, event_id: UUID) -> NoReturn:
+def raise_access_error(context: Context, user_id: UUID, event_id: UUID) -> NoReturn:
     """Raise the reason why the user has no active membership in the event."""
     require_user(context, user_id)
     if context.read_session.get(Event, event_id) is not None:

@@ -54,6 +54,7 @@ class PydanticJsonProvider(DefaultJSONProvider):
         return pydantic_core.from_json(s, allow_inf_nan=False)
 
     def response(self, body: object) -> Response:
+        """Serves `jsonify(body)`, the only form that APIFlask and the error handlers use."""
         return Response(pydantic_core.to_json(body), mimetype=self.mimetype)
 
 

@@ -15,8 +15,12 @@ class SystemClock:
         return datetime.now(UTC)
 
 
-# Responses repeat the same task windows, upload times and URL expiry for every member.
-@lru_cache(maxsize=4096)
 def format_instant(instant: datetime) -> str:
     """Format `instant` as JavaScript's `toISOString` does: UTC with milliseconds."""
-    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+    return _format_utc_instant(instant.astimezone(UTC))
+
+
+# Responses repeat the same task windows, upload times and URL expiry for every member.
+@lru_cache(maxsize=4096)
+def _format_utc_instant(instant: datetime) -> str:
+    return instant.isoformat(timespec="milliseconds").replace("+00:00", "Z")

@@ -1,4 +1,4 @@
-"""What a service function works with: settings, external services and one database session."""
+"""What a service function works with: settings, external services and the database sessions."""
 
 from collections.abc import Callable
 from contextlib import suppress
@@ -44,8 +44,14 @@ class Context:
 
     @property
     def session(self) -> Session:
-        """The session for writes and locks, which holds a connection only while a transaction is open."""
-        self._close_read_session()
+        """The session for writes and locks, which holds a connection only while a transaction is open.
+
+        Using it closes the read session, whose objects then no longer follow the database.
+        """
+        if self._read_session is not None:
+            # Raises if one of those objects was changed, because the change would otherwise be lost silently.
+            self._read_session.flush()
+            self._close_read_session()
         if self._session is None:
             self._session = self.database.create_session()
         return self._session

@@ -43,7 +43,7 @@ class Base(DeclarativeBase):
 
 
 def inline_integer(value: int) -> ColumnElement[int]:
-    """Return `value` as SQL text. With a parameter as its limit, PostgreSQL plans a statement again for each run."""
+    """Return `value` as SQL text. If a parameter bounds the row count, PostgreSQL plans each run anew."""
     return literal_column(str(value), Integer)
 
 
@@ -52,11 +52,13 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str, pool_size: int = 1, isolation_level: str = "READ COMMITTED") -> Engine:
+def create_database_engine(database_url: str, pool_size: int = 1, is_read_only: bool = False) -> Engine:
+    """A read-only engine starts no transactions, and PostgreSQL refuses its writes and row locks."""
+    options = f"-c timezone=UTC -c jit=off -c default_transaction_read_only={is_read_only}"
     # There is no pre-ping: after a PostgreSQL restart one request gets 503, and SQLAlchemy then replaces the pool.
     return create_engine(
         parse_database_url(database_url),
-        isolation_level=isolation_level,
+        isolation_level="AUTOCOMMIT" if is_read_only else "READ COMMITTED",
         pool_size=pool_size,
         max_overflow=0,
         # The most recently used connection has the statements prepared.
@@ -64,7 +66,7 @@ def create_database_engine(database_url: str, pool_size: int = 1, isolation_leve
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Parameters include nicknames and push tokens, which must not reach the log through an exception.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": options},
     )
 
 
@@ -76,8 +78,8 @@ class Database:
     """
 
     def __init__(self, database_url: str, pool_size: int) -> None:
-        self.engine = create_database_engine(database_url, pool_size)
-        self.autocommit_engine = create_database_engine(database_url, max(1, pool_size // 2), "AUTOCOMMIT")
+        self.engine = create_database_engine(database_url, max(1, pool_size // 2))
+        self.autocommit_engine = create_database_engine(database_url, pool_size, is_read_only=True)
         self.create_session = sessionmaker(self.engine, expire_on_commit=False)
         self.create_read_session = sessionmaker(self.autocommit_engine)
 

@@ -2,10 +2,10 @@
 
 from typing import IO
 
+import multipart  # type: ignore[import-untyped]  # The package has no py.typed marker.
 from flask import Request
-from multipart import MultipartParser  # type: ignore[import-untyped]  # The package has no py.typed marker.
 from werkzeug.datastructures import FileStorage, MultiDict
-from werkzeug.exceptions import BadRequest
+from werkzeug.exceptions import BadRequest, RequestEntityTooLarge
 from werkzeug.formparser import FormDataParser
 
 # The app's photos take about 1 MB, so they arrive in a few reads and stay in memory. Larger ones are spooled to disk.
@@ -20,14 +20,23 @@ class MultipartFormParser(FormDataParser):
         if mimetype != "multipart/form-data":
             return super().parse(stream, mimetype, content_length, options)
         boundary = (options or {}).get("boundary", "")
-        parser = MultipartParser(stream, boundary, buffer_size=READ_BYTE_COUNT, spool_limit=MAX_IN_MEMORY_BYTE_COUNT)
+        parser = multipart.MultipartParser(
+            stream, boundary, buffer_size=READ_BYTE_COUNT, spool_limit=MAX_IN_MEMORY_BYTE_COUNT
+        )
         try:
             parts = parser.parts()
-            fields = [(part.name, part.value) for part in parts if part.filename is None]
+            fields = [(part.name, self._read_text(part)) for part in parts if part.filename is None]
+        except multipart.ParserLimitReached as error:
+            raise RequestEntityTooLarge from error
         except ValueError as error:
             raise BadRequest from error
         files = [(part.name, FileStorage(part.file, part.filename)) for part in parts if part.filename is not None]
         return stream, MultiDict(fields), MultiDict(files)
+
+    def _read_text(self, part: multipart.MultipartPart) -> str:
+        if self.max_form_memory_size is not None and part.size > self.max_form_memory_size:
+            raise RequestEntityTooLarge
+        return str(part.value)
 
 
 class MultipartFormRequest(Request):

@@ -14,7 +14,7 @@ from knipsfest.moderation.models import Report
 from knipsfest.pagination import INSTANT_AND_ID_KEY, decode_cursor, split_page
 from knipsfest.photos import queries as photo_queries
 from knipsfest.photos.models import IS_READY, Photo
-from knipsfest.photos.queries import EVENT_ID, IS_OWN, IS_WINNER, fetch_photos, fetch_rows
+from knipsfest.photos.queries import EVENT_ID, IS_WINNER, fetch_photos, fetch_rows
 from knipsfest.photos.schemas import PhotoSchema
 from knipsfest.ratings.finalization import finalize_event
 from knipsfest.schemas import PageQuery
@@ -33,8 +33,8 @@ SELECT_HOST_NAME = (
     .join(Event, Event.id == Membership.event_id)
     .where(Event.id == EVENT_ID, Membership.user_id == Event.host_id)
 )
-SELECT_OWN_PHOTOS = photo_queries.SELECT_PHOTOS.where(IS_OWN, IS_READY)
-SELECT_NEWEST_PHOTO = photo_queries.SELECT_VISIBLE_PHOTOS.order_by(*photo_queries.NEWEST_FIRST).limit(inline_integer(1))
+SELECT_CURRENT_OWN_PHOTOS = photo_queries.SELECT_OWN_PHOTOS.where(IS_READY)
+SELECT_NEWEST_PHOTO = photo_queries.SELECT_GALLERY.limit(inline_integer(1))
 SELECT_FIRST_WINNER = (
     photo_queries.SELECT_VISIBLE_PHOTOS.join(Task, Task.id == Photo.task_id)
     .where(IS_WINNER)
@@ -66,6 +66,7 @@ def list_events(context: Context, user_id: UUID, query: PageQuery) -> EventPage:
         for event_id in due_event_ids:
             finalize_event(context, event_id)
             context.commit_transaction()
+        # `rows` came from the read session, so they lack the results.
         return list_events(context, user_id, query)
     events = [serialize_event(context, Member(event, membership, now)) for event, membership in rows]
     return EventPage(items=events, next_cursor=next_cursor)
@@ -97,7 +98,7 @@ def serialize_event(context: Context, member: Member) -> EventSchema:
 
 def list_tasks(context: Context, member: Member) -> list[TaskSchema]:
     has_photos = not member.is_purged
-    own_photos = fetch_photos(context, member, SELECT_OWN_PHOTOS) if has_photos else []
+    own_photos = fetch_photos(context, member, SELECT_CURRENT_OWN_PHOTOS) if has_photos else []
     own_photos_by_task_id = {photo.task_id: photo for photo in own_photos}
     return [
         TaskSchema(

@@ -19,7 +19,7 @@ from knipsfest.photos.models import IS_READY, Photo
 BATCH_WINDOW_SECONDS = 0.001
 
 # The subqueries hide the arrays' length from PostgreSQL, which would otherwise plan the statement for each batch.
-REQUESTS = (
+REQUESTED_IDS = (
     func.unnest(
         select(bindparam("membership_ids", type_=ARRAY(Uuid))).scalar_subquery(),
         select(bindparam("photo_ids", type_=ARRAY(Uuid))).scalar_subquery(),
@@ -28,10 +28,10 @@ REQUESTS = (
     .render_derived()
 )
 SELECT_MEDIA_ACCESS = (
-    select(REQUESTS.c.membership_id, REQUESTS.c.photo_id, Event.id, Event.purge_at, Photo.id.is_not(None))
-    .join_from(REQUESTS, Membership, and_(Membership.id == REQUESTS.c.membership_id, IS_ACTIVE))
+    select(REQUESTED_IDS.c.membership_id, REQUESTED_IDS.c.photo_id, Event.id, Event.purge_at, Photo.id.is_not(None))
+    .join_from(REQUESTED_IDS, Membership, and_(Membership.id == REQUESTED_IDS.c.membership_id, IS_ACTIVE))
     .join(Event, Event.id == Membership.event_id)
-    .outerjoin(Photo, and_(Photo.id == REQUESTS.c.photo_id, Photo.event_id == Event.id, IS_READY))
+    .outerjoin(Photo, and_(Photo.id == REQUESTED_IDS.c.photo_id, Photo.event_id == Event.id, IS_READY))
 )
 
 

@@ -22,8 +22,10 @@ from knipsfest.ratings.models import Rating
 
 PhotoRow = Row[*tuple[Any, ...]]
 
-# Part of the SQL text, so that each event has its own prepared plans: one made for a small event sorts every photo.
-EVENT_ID = bindparam("event_id", type_=Photo.event_id.type, literal_execute=True)
+EVENT_ID = bindparam("event_id", type_=Photo.event_id.type)
+# For ORDER BY with LIMIT. As part of the SQL text it gives each event its own prepared plan, because one made for a
+# small event sorts all photos of a large one. Use it sparingly: a connection keeps only 100 prepared statements.
+INLINE_EVENT_ID = bindparam("event_id", type_=Photo.event_id.type, literal_execute=True)
 VIEWER_ID = bindparam("viewer_id", type_=Membership.id.type)
 
 IS_OWN = Photo.author_membership_id == VIEWER_ID
@@ -36,7 +38,6 @@ IS_VISIBLE = and_(
     .correlate(Photo),
 )
 SELECTION_CONDITIONS = {PhotoSelection.ALL: [], PhotoSelection.WINNERS: [IS_WINNER], PhotoSelection.OWN: [IS_OWN]}
-NEWEST_FIRST = (Photo.uploaded_at.desc(), Photo.id.desc())
 
 # Subqueries rather than joins, so that PostgreSQL looks up names and stars only for the rows that pass the limit.
 AUTHOR_NAME = select(Membership.display_name).where(Membership.id == Photo.author_membership_id).correlate(Photo)
@@ -57,8 +58,14 @@ PHOTO_COLUMNS = (
     Photo.star_sum,
     Photo.final_rank,
 )
-SELECT_PHOTOS = select(*PHOTO_COLUMNS, AUTHOR_NAME.label("author_name"), CALLER_STARS.label("caller_stars")).where(
-    Photo.event_id == EVENT_ID
+RESPONSE_COLUMNS = (*PHOTO_COLUMNS, AUTHOR_NAME.label("author_name"), CALLER_STARS.label("caller_stars"))
+SELECT_PHOTOS = select(*RESPONSE_COLUMNS).where(Photo.event_id == EVENT_ID)
+# Without a condition on the event, which would let PostgreSQL choose an index that scans all of its photos.
+SELECT_OWN_PHOTOS = select(*RESPONSE_COLUMNS).where(IS_OWN)
+SELECT_GALLERY = (
+    select(*RESPONSE_COLUMNS)
+    .where(Photo.event_id == INLINE_EVENT_ID, IS_VISIBLE)
+    .order_by(Photo.uploaded_at.desc(), Photo.id.desc())
 )
 SELECT_VISIBLE_PHOTOS = SELECT_PHOTOS.where(IS_VISIBLE)
 SELECT_VISIBLE_PHOTO = SELECT_VISIBLE_PHOTOS.where(Photo.id == bindparam("photo_id"))
@@ -80,26 +87,26 @@ def serialize_photos(context: Context, member: Member, rows: Sequence[PhotoRow])
     photos = []
     for row in rows:
         # A key lookup takes a tenth of the time of a Row's attribute lookup.
-        columns = row._mapping
-        photo_id, rating_count = str(columns["id"]), columns["rating_count"]
-        is_own = columns["author_membership_id"] == viewer_id
+        values = row._mapping
+        photo_id, rating_count = str(values["id"]), values["rating_count"]
+        is_own = values["author_membership_id"] == viewer_id
         photo = PhotoSchema(
-            id=columns["id"],
+            id=values["id"],
             event_id=event_id,
-            task_id=columns["task_id"],
-            status=columns["status"],
-            author_membership_id=columns["author_membership_id"],
-            author_name=columns["author_name"],
+            task_id=values["task_id"],
+            status=values["status"],
+            author_membership_id=values["author_membership_id"],
+            author_name=values["author_name"],
             is_own=is_own,
-            upload_id=columns["upload_id"] if is_own else None,
-            width=columns["width"],
-            height=columns["height"],
-            average_color=columns["average_color"],
-            uploaded_at=columns["uploaded_at"],
+            upload_id=values["upload_id"] if is_own else None,
+            width=values["width"],
+            height=values["height"],
+            average_color=values["average_color"],
+            uploaded_at=values["uploaded_at"],
             rating_count=rating_count,
-            caller_stars=columns["caller_stars"],
-            avg_rating=columns["star_sum"] / rating_count if has_results and rating_count else None,
-            is_winner=has_results and columns["final_rank"] == 1,
+            caller_stars=values["caller_stars"],
+            avg_rating=values["star_sum"] / rating_count if has_results and rating_count else None,
+            is_winner=has_results and values["final_rank"] == 1,
             thumbnail_url=signer.sign_media_url(photo_id, Variant.THUMBNAIL),
             medium_url=signer.sign_media_url(photo_id, Variant.MEDIUM),
             original_url=signer.sign_media_url(photo_id, Variant.ORIGINAL),

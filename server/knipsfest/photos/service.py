@@ -16,7 +16,6 @@ from knipsfest.photos.schemas import PhotoPage, PhotoQuery, PhotoSchema
 from knipsfest.ratings.finalization import finalize_event
 from knipsfest.tasks.models import Task
 
-SELECT_GALLERY = queries.SELECT_VISIBLE_PHOTOS.order_by(*queries.NEWEST_FIRST)
 LOCK_READY_PHOTO = (
     select(Photo)
     .where(Photo.id == bindparam("photo_id"), IS_READY)
@@ -43,7 +42,7 @@ def require_ready_photo(context: Context, photo_id: UUID) -> Photo:
 def list_photos(context: Context, user_id: UUID, event_id: UUID, query: PhotoQuery) -> PhotoPage:
     member = require_member(context, user_id, event_id)
     member.require_unexpired_photos()
-    statement = SELECT_GALLERY.where(*queries.SELECTION_CONDITIONS[query.selection]).limit(query.limit + 1)
+    statement = queries.SELECT_GALLERY.where(*queries.SELECTION_CONDITIONS[query.selection]).limit(query.limit + 1)
     if query.task_id is not None:
         statement = statement.where(Photo.task_id == query.task_id)
     if query.cursor:

@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, and_, bindparam, exists, null, select
+from sqlalchemy import Text, bindparam, exists, null, select
 from sqlalchemy.dialects.postgresql import insert
 
 from knipsfest.access import Member, create_not_found_error, require_member, require_member_by_child, require_user
@@ -20,7 +20,7 @@ from knipsfest.photos.models import IS_READY, Photo, PhotoStatus
 from knipsfest.photos.queries import (
     IS_OWN,
     PHOTO_COLUMNS,
-    SELECT_PHOTOS,
+    SELECT_OWN_PHOTOS,
     PhotoRow,
     fetch_rows,
     serialize_photos,
@@ -35,14 +35,14 @@ from knipsfest.tasks.windows import Window, is_upload_in_time
 
 MAX_FILE_BYTE_COUNT = 8 * 1024 * 1024
 
-IS_OWN_IN_TASK = and_(IS_OWN, Photo.task_id == bindparam("task_id"))
+IS_IN_TASK = Photo.task_id == bindparam("task_id")
 IS_UPLOAD_ID_USED = exists().where(Photo.upload_id == bindparam("upload_id")).label("is_upload_id_used")
 SELECT_TASK = select(Task.event_id, Task.opens_at, Task.closes_at, IS_UPLOAD_ID_USED).where(
     Task.id == bindparam("task_id")
 )
-SELECT_EARLIER_UPLOADS = SELECT_PHOTOS.add_columns(Photo.captured_at).where(IS_OWN_IN_TASK)
+SELECT_EARLIER_UPLOADS = SELECT_OWN_PHOTOS.add_columns(Photo.captured_at).where(IS_IN_TASK)
 LOCK_CURRENT_PHOTO = (
-    select(Photo.id, Photo.rating_count).where(IS_OWN_IN_TASK, IS_READY).with_for_update(key_share=True)
+    select(Photo.id, Photo.rating_count).where(IS_OWN, IS_IN_TASK, IS_READY).with_for_update(key_share=True)
 )
 INSERT_PHOTO = (
     insert(Photo)
@@ -146,7 +146,6 @@ def commit_photo(
         "event_id": member.event.id,
         "task_id": upload.task_id,
         "author_membership_id": member.membership.id,
-        "author_name": member.membership.display_name,
         "upload_id": upload.upload_id,
         "status": PhotoStatus.READY,
         "width": image.width,
@@ -157,7 +156,8 @@ def commit_photo(
         "uploaded_at": arrived_at,
         "queue_priority": UNRATED_PRIORITY,
     }
-    inserted_rows = context.session.connection().execute(INSERT_PHOTO, values).all()
+    parameters = {**values, "author_name": member.membership.display_name}
+    inserted_rows = context.session.connection().execute(INSERT_PHOTO, parameters).all()
     if not inserted_rows:
         raise ApiError(409, ErrorCode.UPLOAD_ID_CONFLICT, f"uploadId {upload.upload_id} belongs to another upload")
     [photo] = serialize_photos(context, member, inserted_rows)

@@ -10,7 +10,16 @@ from knipsfest.context import Context
 from knipsfest.database import inline_integer
 from knipsfest.moderation.models import Block, Report
 from knipsfest.photos.models import IS_READY, Photo
-from knipsfest.photos.queries import EVENT_ID, IS_OWN, IS_VISIBLE, SELECT_PHOTOS, VIEWER_ID, fetch_photos, fetch_rows
+from knipsfest.photos.queries import (
+    EVENT_ID,
+    INLINE_EVENT_ID,
+    IS_OWN,
+    IS_VISIBLE,
+    RESPONSE_COLUMNS,
+    VIEWER_ID,
+    fetch_photos,
+    fetch_rows,
+)
 from knipsfest.ratings.models import Rating
 from knipsfest.ratings.queue_order import BATCH_SIZE, select_batch
 from knipsfest.ratings.schemas import RatingQueue
@@ -18,7 +27,7 @@ from knipsfest.tasks.models import Task
 
 ratable_photos = (
     select(Photo.id, Photo.queue_priority)
-    .where(Photo.event_id == EVENT_ID, IS_VISIBLE, ~IS_OWN)
+    .where(Photo.event_id == INLINE_EVENT_ID, IS_VISIBLE, ~IS_OWN)
     .where(~exists().where(Rating.photo_id == Photo.id, Rating.rater_membership_id == VIEWER_ID))
     .where(Photo.id != all_(bindparam("excluded_ids", type_=ARRAY(Uuid))))
     .limit(inline_integer(BATCH_SIZE))
@@ -45,7 +54,7 @@ SELECT_TOTAL_COUNT = select(
     func.sum(Task.photo_count) - select(func.count()).select_from(unratable_ids).scalar_subquery()
 ).where(Task.event_id == EVENT_ID)
 
-SELECT_BATCH = SELECT_PHOTOS.where(IS_READY, Photo.id == any_(bindparam("photo_ids", type_=ARRAY(Uuid))))
+SELECT_BATCH = select(*RESPONSE_COLUMNS).where(IS_READY, Photo.id == any_(bindparam("photo_ids", type_=ARRAY(Uuid))))
 
 # Not `Random`: forked workers would share its state and serve the same batches.
 random = SystemRandom()

@@ -40,6 +40,11 @@ UPSERT_RATING = (
 STORE_RATING_AND_COUNTERS = (
     update(Photo)
     .where(Photo.id == RATED_PHOTO_ID)
+    .values(
+        rating_count=bindparam("rating_count"),
+        star_sum=bindparam("star_sum"),
+        queue_priority=bindparam("queue_priority"),
+    )
     .add_cte(UPSERT_RATING.cte())
     .returning(*PHOTO_COLUMNS, AUTHOR_NAME.label("author_name"), NEW_STARS.label("caller_stars"))
 )
@@ -71,10 +76,12 @@ def delete_ratings_by_member(context: Context, event: Event, membership_id: UUID
     """The caller holds the event's exclusive lock, has finalized the event if that is due, and commits."""
     is_by_member = Rating.rater_membership_id == membership_id
     if event.finalized_at is None:
-        columns = select(Photo.id, Photo.rating_count, Photo.star_sum, Rating.stars).join_from(Rating, Photo)
+        select_rated_photos = select(Photo.id, Photo.rating_count, Photo.star_sum, Rating.stars).join_from(
+            Rating, Photo
+        )
         changes = [
             {"id": row.id, **build_counters(row.rating_count - 1, row.star_sum - row.stars)}
-            for row in context.session.execute(columns.where(is_by_member))
+            for row in context.session.execute(select_rated_photos.where(is_by_member))
         ]
         context.session.execute(update(Photo), changes)
         context.publish_change(event.id, "ratings")

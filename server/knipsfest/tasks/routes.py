@@ -2,7 +2,6 @@ from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
 
-from knipsfest.access import require_user
 from knipsfest.auth import get_user_id, token_auth
 from knipsfest.context import get_context
 from knipsfest.events.schemas import EventSchema
@@ -18,8 +17,7 @@ blueprint = APIBlueprint("tasks", __name__)
 @blueprint.output(TemplateList)
 def list_templates(query_data: TemplateQuery) -> TemplateList:
     """List the task templates of one locale."""
-    require_user(get_context(), get_user_id())
-    return service.list_templates(get_context(), query_data.locale)
+    return service.list_templates(get_context(), get_user_id(), query_data.locale)
 
 
 @blueprint.post("/events/<uuid:event_id>/tasks")

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from knipsfest.access import Member, create_not_found_error, require_host, require_member_by_child
+from knipsfest.access import Member, create_not_found_error, require_host, require_member_by_child, require_user
 from knipsfest.clock import format_instant
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode, InvalidFieldError
@@ -19,7 +19,12 @@ from knipsfest.tasks.schemas import TaskInput, TaskPatch, TemplateList, Template
 from knipsfest.tasks.windows import Window, resolve_window
 
 
-def list_templates(context: Context, locale: Locale) -> TemplateList:
+def list_templates(context: Context, user_id: UUID, locale: Locale) -> TemplateList:
+    require_user(context, user_id)
+    return load_templates(context, locale)
+
+
+def load_templates(context: Context, locale: Locale) -> TemplateList:
     templates = context.read_session.scalars(
         select(TaskTemplate).where(TaskTemplate.locale == locale).order_by(TaskTemplate.category, TaskTemplate.position)
     )

@@ -2,21 +2,25 @@
 
 import socket
 from contextlib import contextmanager
+from functools import partial
 from io import BytesIO
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import Engine, text
 from sqlalchemy import event as sqlalchemy_event
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import InternalError, OperationalError
 from sqlalchemy.orm import Session
 from werkzeug.datastructures import FileStorage
 from werkzeug.test import encode_multipart
 
+from knipsfest.access import require_member
 from knipsfest.app import create_app
+from knipsfest.context import get_context
 from knipsfest.database import Database, create_database_engine
-from knipsfest.photos import uploads
+from knipsfest.photos import media_access, uploads
 from tests.support.api import ENDS_AT, create_jpeg, format_hour, get_error, require_json
+from tests.support.threads import run_concurrently
 
 
 @contextmanager
@@ -108,6 +112,38 @@ def test_media_request_runs_one_statement(client, photo):
         response = client.get(photo["thumbnailUrl"])
 
     assert (response.status_code, len(statements)) == (200, 1)
+
+
+@pytest.fixture
+def long_batch_window(monkeypatch):
+    monkeypatch.setattr(media_access, "BATCH_WINDOW_SECONDS", 1)
+    media_access.get_media_access_loader.cache_clear()
+    yield
+    media_access.get_media_access_loader.cache_clear()
+
+
+@pytest.mark.usefixtures("long_batch_window")
+def test_one_statement_gives_concurrent_media_requests_their_own_answers(
+    app, host, guest, event, task, photo, open_task
+):
+    deleted_photo, other_events_photo = host.upload_photo(task), host.upload_photo(open_task)
+    urls = [item["thumbnailUrl"] for item in (photo, guest.get_photo(photo), deleted_photo, other_events_photo)]
+    host.delete_photo(deleted_photo)
+    host.remove_member(event, guest)
+
+    with record_statements() as statements:
+        responses = run_concurrently([partial(app.test_client().get, url) for url in urls])
+
+    assert ([response.status_code for response in responses], len(statements)) == ([200, 403, 404, 200], 1)
+
+
+def test_change_to_an_object_that_was_read_without_a_lock_is_refused(app, host, open_task):
+    with app.app_context():
+        member = require_member(get_context(), UUID(host.id), UUID(open_task["eventId"]))
+        member.event.name = "Changed"
+
+        with pytest.raises(InternalError, match="read-only"):
+            get_context().commit_transaction()
 
 
 def test_health_runs_no_statement(client):

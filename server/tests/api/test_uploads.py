@@ -278,3 +278,12 @@ def test_malformed_form_returns_400(author, task, content_type, body):
     response = author.post(f"/tasks/{task['id']}/photos", data=body, content_type=content_type)
 
     assert get_error(response) == (400, "invalid_input")
+
+
+@pytest.mark.parametrize(
+    "fields", [{"uploadId": "x" * 600_000}, {f"field{index}": "x" for index in range(200)}], ids=["long", "many"]
+)
+def test_form_with_oversized_fields_returns_413(author, task, fields):
+    response = author.post(f"/tasks/{task['id']}/photos", data=fields, content_type="multipart/form-data")
+
+    assert get_error(response) == (413, "payload_too_large")
