@@ -3,6 +3,7 @@
 import hmac
 import logging
 from datetime import UTC, datetime
+from functools import lru_cache
 from uuid import UUID
 
 from pydantic import SecretStr
@@ -49,9 +50,15 @@ class MediaSigner:
         return f"/media/{photo_id}/{variant}.jpg?{self._query}&signature={self.compute_signature(photo_id, variant)}"
 
 
+@lru_cache(maxsize=2048)
+def get_media_signer(secret_key: SecretStr, membership_id: UUID, expiry_timestamp: int) -> MediaSigner:
+    """A member's URLs share one signer for 30 minutes, and deriving its key costs more than a signature."""
+    return MediaSigner(secret_key, membership_id, expiry_timestamp)
+
+
 def read_media(context: Context, photo_id: UUID, variant: Variant, query: MediaQuery) -> bytes:
     """Return the file if the URL is authentic and its member may see the photo now. Runs one SQL statement at most."""
-    signer = MediaSigner(context.settings.secret_key, query.membership_id, query.expires_at)
+    signer = get_media_signer(context.settings.secret_key, query.membership_id, query.expires_at)
     if not hmac.compare_digest(signer.compute_signature(str(photo_id), variant).encode(), query.signature.encode()):
         raise ApiError(403, ErrorCode.INVALID_SIGNATURE, "signature does not match the URL")
     if context.now() >= signer.expires_at:

@@ -8,10 +8,10 @@ from functools import cache, partial
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, and_, bindparam, func, select
+from sqlalchemy import ARRAY, Uuid, and_, bindparam, func, select, true
 
 from knipsfest.batch_loader import BatchLoader
-from knipsfest.database import Database
+from knipsfest.database import Database, inline_integer
 from knipsfest.events.models import Event
 from knipsfest.memberships.models import IS_ACTIVE, Membership
 from knipsfest.photos.models import IS_READY, Photo
@@ -27,12 +27,16 @@ REQUESTED_IDS = (
     .table_valued("membership_id", "photo_id")
     .render_derived()
 )
-SELECT_MEDIA_ACCESS = (
-    select(REQUESTED_IDS.c.membership_id, REQUESTED_IDS.c.photo_id, Event.id, Event.purge_at, Photo.id.is_not(None))
-    .join_from(REQUESTED_IDS, Membership, and_(Membership.id == REQUESTED_IDS.c.membership_id, IS_ACTIVE))
-    .join(Event, Event.id == Membership.event_id)
+# The limit makes this an index lookup for each request. A plain join would scan all memberships.
+ACCESS = (
+    select(Event.id, Event.purge_at, Photo.id.is_not(None))
+    .join_from(Membership, Event, Event.id == Membership.event_id)
     .outerjoin(Photo, and_(Photo.id == REQUESTED_IDS.c.photo_id, Photo.event_id == Event.id, IS_READY))
+    .where(Membership.id == REQUESTED_IDS.c.membership_id, IS_ACTIVE)
+    .limit(inline_integer(1))
+    .lateral()
 )
+SELECT_MEDIA_ACCESS = select(REQUESTED_IDS, ACCESS).join_from(REQUESTED_IDS, ACCESS, true())
 
 
 class MediaRequest(NamedTuple):

@@ -15,7 +15,7 @@ from knipsfest.context import Context
 from knipsfest.memberships.models import Membership
 from knipsfest.moderation.models import Block, Report
 from knipsfest.photos.images import Variant
-from knipsfest.photos.media import MediaSigner, compute_url_expiry
+from knipsfest.photos.media import compute_url_expiry, get_media_signer
 from knipsfest.photos.models import IS_READY, Photo
 from knipsfest.photos.schemas import PhotoSchema, PhotoSelection
 from knipsfest.ratings.models import Rating
@@ -82,7 +82,7 @@ def fetch_rows(context: Context, member: Member, statement: Executable, **parame
 def serialize_photos(context: Context, member: Member, rows: Sequence[PhotoRow]) -> list[PhotoSchema]:
     """Build the responses for rows of `SELECT_PHOTOS`. Averages and winners appear only once the event has results."""
     event_id, viewer_id, has_results = member.event.id, member.membership.id, member.has_results
-    signer = MediaSigner(context.settings.secret_key, viewer_id, compute_url_expiry(member.now))
+    signer = get_media_signer(context.settings.secret_key, viewer_id, compute_url_expiry(member.now))
     urls_expire_at = signer.expires_at
     photos = []
     for row in rows:
