@@ -55,7 +55,7 @@ class PydanticJsonProvider(DefaultJSONProvider):
 
     def response(self, body: object) -> Response:
         """Serves `jsonify(body)`, the only form that APIFlask and the error handlers use."""
-        return Response(pydantic_core.to_json(body), mimetype=self.mimetype)
+        return Response(pydantic_core.to_json(body, by_alias=True), mimetype=self.mimetype)
 
 
 def create_app(settings: Settings, services: Services, database: Database | None = None) -> APIFlask:

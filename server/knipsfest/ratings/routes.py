@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response, jsonify
 
 from knipsfest.auth import get_user_id, token_auth
 from knipsfest.context import get_context
@@ -34,6 +35,7 @@ def get_rating_queue(event_id: UUID, query_data: RatingQueueQuery) -> RatingQueu
 @blueprint.auth_required(token_auth)
 @blueprint.output(Winners)
 @blueprint.doc(responses=[409, 410])
-def get_winners(event_id: UUID) -> Winners:
+def get_winners(event_id: UUID) -> Response:
     """Get the stored result of each task and the leaderboard, after the event has ended."""
-    return winners.get_winners(get_context(), get_user_id(), event_id)
+    # Up to 90 photos. `output` would copy the model into dictionaries before it is serialized.
+    return jsonify(winners.get_winners(get_context(), get_user_id(), event_id))
