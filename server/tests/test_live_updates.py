@@ -194,6 +194,17 @@ def test_members_refetch_everything_after_the_listener_reconnects(connect_socket
     assert build_change(event, ["event", "memberships", "photos", "ratings", "reports"]) in messages
 
 
+def test_change_is_announced_after_the_publisher_lost_its_connection(connect_socket, database, event, task, host):
+    socket = connect_socket(host)
+    publishers = "pg_stat_activity WHERE datname = current_database() AND query LIKE 'SELECT pg_notify%'"
+    with database.autocommit_engine.connect() as connection:
+        connection.execute(text(f"SELECT pg_terminate_backend(pid, 5000) FROM {publishers}"))
+
+    host.upload_photo(task)
+
+    assert socket.collect_messages(event) == [build_change(event, ["photos"])]
+
+
 def test_deletion_is_announced(connect_socket, event, host, guest):
     socket = connect_socket(guest, 1)
 
