@@ -210,6 +210,13 @@ def test_upload_to_a_purged_event_returns_410(author, task, clock):
     assert get_error(author.send_upload(task)) == (410, "photos_expired")
 
 
+def test_upload_of_a_removed_guest_is_refused_before_any_file_is_written(host, author, event, task, storage):
+    host.remove_member(event, author)
+    storage.fail_writes(".jpg")
+
+    assert get_error(author.send_upload(task)) == (403, "access_denied")
+
+
 def test_guest_removed_during_an_upload_leaves_no_photo(host, author, event, task, storage, count_rows):
     path = f"/memberships/{author.get_membership_id(event)}"
     storage.before_write = lambda key: run_in_thread(lambda: host.delete(path))
