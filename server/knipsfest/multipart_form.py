@@ -1,4 +1,4 @@
-"""Parses uploads with the `multipart` package. Werkzeug's parser takes a sixth of an upload's CPU time."""
+"""Parses uploads with the `multipart` package. Werkzeug's parser needs several times the CPU for a photo."""
 
 from typing import IO
 
