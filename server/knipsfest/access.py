@@ -86,8 +86,7 @@ def require_member_by_child(
     session = context.read_session if lock_mode is None else context.session
     event_id = session.connection().scalar(build_event_id_query(model, lock_mode), {"id": row_id, "user_id": user_id})
     if event_id is None:
-        require_user(context, user_id)
-        raise create_not_found_error(model, row_id)
+        raise_missing_child_error(context, user_id, model, row_id)
     return load_member(context, user_id, event_id, lock_mode)
 
 
@@ -120,6 +119,12 @@ def raise_access_error(context: Context, user_id: UUID, event_id: UUID) -> NoRet
     if context.read_session.get(DeletedEvent, event_id) is not None:
         raise ApiError(404, ErrorCode.EVENT_DELETED, f"event {event_id} was deleted by its host")
     raise ApiError(404, ErrorCode.EVENT_NOT_FOUND, f"event {event_id} does not exist")
+
+
+def raise_missing_child_error(context: Context, user_id: UUID, model: EventChild, row_id: UUID) -> NoReturn:
+    """Raise 404 for a row that is missing before the membership check, or 401 if the user has been deleted."""
+    require_user(context, user_id)
+    raise create_not_found_error(model, row_id)
 
 
 def require_host(context: Context, user_id: UUID, event_id: UUID, lock_mode: ExclusiveMode | None = None) -> Member:

@@ -80,7 +80,7 @@ def fetch_rows(context: Context, member: Member, statement: Executable, **parame
 
 
 def serialize_photos(context: Context, member: Member, rows: Sequence[PhotoRow]) -> list[PhotoSchema]:
-    """Build the responses for rows of `SELECT_PHOTOS`. Averages and winners appear only once the event has results."""
+    """Build the responses for rows of `RESPONSE_COLUMNS`. Averages and winners need an event that has results."""
     event_id, viewer_id, has_results = member.event.id, member.membership.id, member.has_results
     signer = get_media_signer(context.settings.secret_key, viewer_id, compute_url_expiry(member.now))
     urls_expire_at = signer.expires_at

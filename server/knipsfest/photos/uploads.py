@@ -9,7 +9,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Text, bindparam, exists, null, select
 from sqlalchemy.dialects.postgresql import insert
 
-from knipsfest.access import Member, create_not_found_error, require_member, require_member_by_child, require_user
+from knipsfest.access import Member, raise_missing_child_error, require_member, require_member_by_child
 from knipsfest.clock import format_instant
 from knipsfest.context import Context
 from knipsfest.errors import ApiError, ErrorCode
@@ -72,8 +72,7 @@ def upload_photo(context: Context, user_id: UUID, upload: Upload) -> UploadResul
     parameters = {"task_id": upload.task_id, "upload_id": upload.upload_id}
     task = context.read_session.connection().execute(SELECT_TASK, parameters).first()
     if task is None:
-        require_user(context, user_id)
-        raise create_not_found_error(Task, upload.task_id)
+        raise_missing_child_error(context, user_id, Task, upload.task_id)
     member = require_member(context, user_id, task.event_id)
     member.require_unexpired_photos()
     if task.is_upload_id_used:
